@@ -1,0 +1,50 @@
+import { Path } from 'react-native-svg';
+
+import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { Fringe } from '@/components/illustrations/character/hair/Fringe';
+import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
+import { MirroredPair, Stroke } from '@/components/illustrations/character/Primitives';
+
+const PATHS = {
+  back: buildEllipsesPath([[100, 102]], 50, 52),
+  plait: buildEllipsesPath(
+    [
+      [56, 135],
+      [59, 148],
+      [55, 161],
+      [59, 174],
+      [55, 187],
+      [57, 199],
+    ],
+    9.5,
+  ),
+  plaitTip: 'M52 210h10l4 14q-9 4-18 0z',
+  weave: 'M52 150q4 5 10 5M62 164q-4 5-10 5M52 177q4 5 10 5M61 190q-4 5-9 5',
+  hairTie: 'M53 208h8',
+  fringe: 'M54 113c-3-39 16-59 46-59s49 20 46 59c-10-20-34-21-46-41-12 20-36 21-46 41z',
+  highlight: 'M66 82q8-14 22-18',
+};
+
+export function PlaitsBack({ palette }) {
+  return <Path d={PATHS.back} fill={palette.colour} />;
+}
+
+export function PlaitsShoulders({ palette }) {
+  return (
+    <MirroredPair>
+      <Path d={PATHS.plait} fill={palette.colour} />
+      <Path d={PATHS.plaitTip} fill={palette.colour} />
+      <Stroke d={PATHS.weave} colour={palette.highlightColour} width={1.8} />
+      <Stroke d={PATHS.hairTie} colour={ACCENT_COLOURS.coral} width={6} />
+    </MirroredPair>
+  );
+}
+
+export function PlaitsFront({ palette }) {
+  return (
+    <>
+      <Fringe d={PATHS.fringe} colour={palette.colour} />
+      <Stroke d={PATHS.highlight} colour={palette.highlightColour} width={3} />
+    </>
+  );
+}

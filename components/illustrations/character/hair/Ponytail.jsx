@@ -1,0 +1,32 @@
+import { Path } from 'react-native-svg';
+
+import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { Fringe } from '@/components/illustrations/character/hair/Fringe';
+import { Stroke } from '@/components/illustrations/character/Primitives';
+
+const PATHS = {
+  tail: 'M120 56c4-22 40-24 50 6 8 24-2 42 2 62 3 16-4 32-20 40 4-14-4-24-6-40z',
+  tailHighlight: 'M150 50c14 12 10 36 9 54',
+  hairTie: 'M125 53q10 4 16 13',
+  fringe: 'M54 112C46 74 68 51 100 51s54 23 46 61h-3c-6-20-40-16-60-35-12 8-23 18-26 35z',
+  highlight: 'M94 65q20 2 34 16',
+};
+
+export function PonytailBack({ palette }) {
+  return (
+    <>
+      <Path d={PATHS.tail} fill={palette.colour} />
+      <Stroke d={PATHS.tailHighlight} colour={palette.highlightColour} width={3} />
+      <Stroke d={PATHS.hairTie} colour={ACCENT_COLOURS.coral} width={8} />
+    </>
+  );
+}
+
+export function PonytailFront({ palette }) {
+  return (
+    <>
+      <Fringe d={PATHS.fringe} colour={palette.colour} />
+      <Stroke d={PATHS.highlight} colour={palette.highlightColour} width={3} />
+    </>
+  );
+}
