@@ -32,3 +32,11 @@ export const MOOD_COLORS = {
   4: '#B9DC7E',
   5: AMBER.light,
 };
+
+export const BLOOD_COLORS = {
+  pink: '#F2A0AE',
+  'bright-red': '#DC3340',
+  'dark-red': '#921C2B',
+  brown: '#7A4630',
+  'nearly-black': '#33191A',
+};

@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+
+/** Label and optional detail of a diagram `item`. `stepNumber`, if given, precedes the label. */
+export function DiagramCaption({ item, stepNumber, isCentered = false }) {
+  const alignmentClass = isCentered ? 'text-center' : undefined;
+
+  return (
+    <View className="gap-0.5 self-stretch">
+      <Text variant="caption" weight="bold" className={alignmentClass}>
+        {stepNumber ? `${stepNumber}. ${item.label}` : item.label}
+      </Text>
+      {item.detail && (
+        <Text variant="caption" color="muted-foreground" className={alignmentClass}>
+          {item.detail}
+        </Text>
+      )}
+    </View>
+  );
+}
