@@ -1,0 +1,17 @@
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+const MAX_BLUR_INTENSITY = 1;
+
+/** Hides the app's content in the app switcher. On Android this also blocks screenshots. */
+export function enableProtection() {
+  return Platform.OS === 'ios'
+    ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+    : ScreenCapture.preventScreenCaptureAsync();
+}
+
+export function disableProtection() {
+  return Platform.OS === 'ios'
+    ? ScreenCapture.disableAppSwitcherProtectionAsync()
+    : ScreenCapture.allowScreenCaptureAsync();
+}

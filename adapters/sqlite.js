@@ -1,0 +1,5 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+export function openConnection() {
+  return openDatabaseAsync('alcove.db');
+}

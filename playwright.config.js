@@ -1,0 +1,44 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const { defineConfig } = require('@playwright/test');
+
+const PORT = process.env.E2E_PORT ?? '8090';
+const BASE_URL = `http://127.0.0.1:${PORT}`;
+
+function findChromium() {
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap((directory) =>
+      ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
+    )
+    .find((candidate) => fs.existsSync(candidate));
+  if (!executablePath) {
+    throw new Error('chromium is not on PATH, and CHROMIUM_PATH is not set');
+  }
+  return executablePath;
+}
+
+module.exports = defineConfig({
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'dot',
+  use: {
+    baseURL: BASE_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
+    { name: 'screenshots', testDir: 'e2e', testMatch: 'captureScreenshots.js' },
+  ],
+  webServer: {
+    command: `serve dev/dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${PORT}`,
+    env: { NO_UPDATE_CHECK: '1' },
+    url: BASE_URL,
+  },
+});
