@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { MonthCalendar } from '@/components/calendar/MonthCalendar';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { mergeClassNames } from '@/lib/classNames';
+import { getMonth, getMonthRange, listDatesInRange } from '@/lib/dates';
+import { formatFullDate } from '@/lib/format';
+
+function SelectableDay({ date, marking: { label, isSelected, isToday }, onPress }) {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress(date)}
+      className="min-w-0 items-center justify-center"
+    >
+      <View
+        className={mergeClassNames(
+          'h-10 w-10 items-center justify-center rounded-full border-2 border-card bg-card',
+          isToday && 'border-primary',
+          isSelected && 'border-primary bg-primary',
+        )}
+      >
+        <Text
+          weight="medium"
+          color={isSelected ? 'primary-foreground' : 'foreground'}
+          maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+        >
+          {date.day}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+function buildMarkings(month, selectedDate, today) {
+  const entries = listDatesInRange(getMonthRange(month)).map((date) => {
+    const isToday = date === today;
+    const label = formatFullDate(date, today) + (isToday ? ', today' : '');
+    return [date, { label, isToday, isSelected: date === selectedDate }];
+  });
+  return Object.fromEntries(entries);
+}
+
+/** Every date is selectable, so that the caller can explain why it refuses one. */
+export function DateSheet({ title, initialDate, selectedDate, onSelect, onClose }) {
+  const today = useCurrentDate();
+  const [month, setMonth] = useState(getMonth(initialDate));
+
+  return (
+    <BottomSheet title={title} onClose={onClose}>
+      <Card className="-mx-1 p-1">
+        <MonthCalendar
+          month={month}
+          onMonthChange={setMonth}
+          markings={buildMarkings(month, selectedDate, today)}
+          dayComponent={SelectableDay}
+          onDatePress={onSelect}
+        />
+      </Card>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,84 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { goBack } from '@/components/navigation/goBack';
+import { HeaderButton } from '@/components/navigation/HeaderButton';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { CloseButton } from '@/components/ui/CloseButton';
+import { ErrorMessage } from '@/components/ui/ErrorMessage';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { showToast } from '@/components/ui/toast';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+
+const SAVE_ERROR_MESSAGE = 'Couldn’t save, try again. What you entered is still here.';
+
+function DeleteButton({ label, onDelete, onDeleted, ...messages }) {
+  const confirmAndDelete = useDeleteAction({
+    ...messages,
+    onDelete: () => onDelete().then(onDeleted),
+  });
+  return (
+    <Button variant="destructive-secondary" icon={Trash} label={label} onPress={confirmAndDelete} />
+  );
+}
+
+/**
+ * The frame of every form route. Save validates `form`, awaits `onSubmit(values)`, shows
+ * `successMessage` and closes the route. If `onSubmit` rejects or resolves to `false`, the form stays
+ * open with its values. `deletion` is the options of `useDeleteAction`, plus the button's `label`.
+ */
+export function FormScreen({ title, form, onSubmit, successMessage, deletion, children }) {
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [isFinished, setIsFinished] = useState(false);
+
+  // The route closes in an effect, because the guard must first render as disabled.
+  useDiscardGuard(isDirty && !isFinished);
+  useEffect(() => {
+    if (isFinished) {
+      goBack();
+    }
+  }, [isFinished]);
+
+  const [submitForm, isSaving] = useAsyncAction(
+    form.handleSubmit(async (values) => {
+      if ((await onSubmit(values)) !== false) {
+        showToast(successMessage);
+        setIsFinished(true);
+      }
+    }),
+    { onError: () => form.setError('root', { message: SAVE_ERROR_MESSAGE }) },
+  );
+
+  return (
+    <Screen
+      title={title}
+      headerLeft={<CloseButton onPress={goBack} />}
+      headerRight={
+        <HeaderButton
+          label="Save"
+          aria-busy={isSaving}
+          disabled={isFinished}
+          onPress={() => submitForm()}
+        />
+      }
+    >
+      {errors.root && (
+        <Card hue="orange" className="mx-4 mb-2.5 py-3">
+          <ErrorMessage message={errors.root.message} />
+        </Card>
+      )}
+      <ScrollBody>
+        <View className="gap-6 pt-1">
+          <FormProvider {...form}>{children}</FormProvider>
+          {deletion && <DeleteButton {...deletion} onDeleted={() => setIsFinished(true)} />}
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}

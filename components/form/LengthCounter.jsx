@@ -1,0 +1,14 @@
+import { Text } from '@/components/ui/Text';
+
+export function LengthCounter({ text, maxLength }) {
+  const isOverLimit = text.length > maxLength;
+  return (
+    <Text
+      variant="caption"
+      weight={isOverLimit ? 'bold' : 'regular'}
+      color={isOverLimit ? 'destructive' : 'muted-foreground'}
+    >
+      {text.length} / {maxLength}
+    </Text>
+  );
+}

@@ -1,0 +1,7 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+
+import { IconButton } from '@/components/ui/IconButton';
+
+export function BackButton({ onPress }) {
+  return <IconButton label="Back" icon={ChevronLeft} size={26} onPress={onPress} />;
+}

@@ -1,0 +1,18 @@
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
+
+export function HeaderButton({ label, ...props }) {
+  return (
+    <Touchable className="items-center justify-center px-2" {...props}>
+      <Text
+        weight="semibold"
+        color="primary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

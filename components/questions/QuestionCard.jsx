@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+
+import { CheckableCard } from '@/components/ui/CheckableCard';
+import { createDeleteItem, createEditItem } from '@/components/ui/OverflowMenu';
+import { RECIPIENT_LABELS } from '@/constants/questions';
+import { useDeleteQuestion, useSetQuestionAsked } from '@/hooks/questions/useQuestions';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDeleteAction } from '@/hooks/useDeleteAction';
+
+function createAnswerItem(checkerId) {
+  return {
+    label: 'Read the answer',
+    icon: BookOpen,
+    onPress: () => router.navigate({ pathname: '/checker/[id]', params: { id: checkerId } }),
+  };
+}
+
+export function QuestionCard({ question }) {
+  const { id, text, forWhom, asked, sourceCheckerId } = question;
+  const setQuestionAsked = useSetQuestionAsked();
+  const deleteQuestion = useDeleteQuestion();
+
+  const [toggleAsked] = useAsyncAction(() => setQuestionAsked({ id, asked: !asked }));
+  const confirmAndDelete = useDeleteAction({
+    title: 'Delete this question?',
+    successMessage: 'Question deleted',
+    onDelete: () => deleteQuestion(id),
+  });
+
+  return (
+    <CheckableCard
+      title={text}
+      subtitle={`For: ${RECIPIENT_LABELS[forWhom]} · ${asked ? 'Asked' : 'Not asked yet'}`}
+      isChecked={asked}
+      onToggle={toggleAsked}
+      menuItems={[
+        ...(sourceCheckerId ? [createAnswerItem(sourceCheckerId)] : []),
+        createEditItem(() => router.navigate({ pathname: '/forms/question', params: { id } })),
+        createDeleteItem(confirmAndDelete),
+      ]}
+    />
+  );
+}

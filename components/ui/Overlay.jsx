@@ -1,0 +1,32 @@
+import { Portal } from '@rn-primitives/portal';
+import { useEffect, useId } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+
+import { registerOverlay } from '@/stores/overlayStore';
+
+/**
+ * Draws `children` over a backdrop in the portal host. A native Modal would draw above the app lock.
+ * `children` receive the host's React context, not that of the calling route.
+ */
+export function Overlay({ onBackdropPress, children }) {
+  const portalName = useId();
+  useEffect(() => registerOverlay(), []);
+
+  return (
+    <Portal name={portalName}>
+      <View key={portalName} style={StyleSheet.absoluteFill}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onBackdropPress}
+          className="absolute inset-0 bg-backdrop"
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.content}>
+          {children}
+        </KeyboardAvoidingView>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1, pointerEvents: 'box-none' } });

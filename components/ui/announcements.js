@@ -1,0 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
+export function announceMessage(message) {
+  AccessibilityInfo.announceForAccessibility(message);
+}

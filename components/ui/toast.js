@@ -1,0 +1,22 @@
+import Toast from 'react-native-toast-message';
+
+import { announceMessage } from '@/components/ui/announcements';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+
+/** `action` is an optional `{ label, onPress }`. */
+export function showToast(message, action) {
+  announceMessage(message);
+  Toast.show({
+    type: 'success',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+}
+
+export function showErrorToast(message) {
+  announceMessage(message);
+  Toast.show({ type: 'error', text1: message, visibilityTime: LONG_DURATION_MS });
+}

@@ -1,0 +1,53 @@
+import { createContext, use, useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+
+const ConfirmationContext = createContext(null);
+
+/**
+ * Returns `requestConfirmation({ title, description, confirmLabel, cancelLabel, isDestructive })`,
+ * which shows a dialog and resolves to whether the user confirmed.
+ */
+export function useConfirmation() {
+  return use(ConfirmationContext);
+}
+
+export function ConfirmationProvider({ children }) {
+  const [request, setRequest] = useState(null);
+
+  const requestConfirmation = useCallback((options) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setRequest({ ...options, resolve }));
+  }, []);
+
+  function resolveRequest(isConfirmed) {
+    setRequest(null);
+    request.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmationContext value={requestConfirmation}>
+      {children}
+      {request && (
+        <Dialog
+          title={request.title}
+          description={request.description}
+          onClose={() => resolveRequest(false)}
+        >
+          <Button
+            label={request.confirmLabel}
+            variant={request.isDestructive ? 'destructive' : 'primary'}
+            onPress={() => resolveRequest(true)}
+          />
+          <Button
+            label={request.cancelLabel ?? 'Cancel'}
+            variant="secondary"
+            onPress={() => resolveRequest(false)}
+          />
+        </Dialog>
+      )}
+    </ConfirmationContext>
+  );
+}

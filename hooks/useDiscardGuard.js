@@ -1,0 +1,23 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+
+import { useConfirmation } from '@/context/ConfirmationProvider';
+
+/** While `hasUnsavedChanges`, asks before the route closes by button, gesture or Android back. */
+export function useDiscardGuard(hasUnsavedChanges) {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Leave without saving?',
+      description: 'Your changes will be lost.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.dispatch(data.action);
+    }
+  });
+}
