@@ -1,0 +1,3 @@
+const { runExpo } = require('../scripts/spawnExpo');
+
+runExpo(['export', '--platform', 'web'], { cwd: __dirname });

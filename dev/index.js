@@ -1,0 +1,16 @@
+import '@/dev/preview.css';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import { previewAdapters } from '@/dev/adapters';
+
+const MAX_PHONE_WIDTH = 500;
+
+registerRootComponent(function PreviewApp() {
+  // An iframe gives the app a phone-sized window, which a sized element would not.
+  if (window.innerWidth > MAX_PHONE_WIDTH) {
+    return <iframe title="Alcove" src={window.location.href} className="phone-frame" />;
+  }
+  return <App adapters={previewAdapters} />;
+});

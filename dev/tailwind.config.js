@@ -1,0 +1,3 @@
+const rootConfig = require('../tailwind.config');
+
+module.exports = { ...rootConfig, content: rootConfig.content.map((pattern) => `../${pattern}`) };

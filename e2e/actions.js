@@ -1,0 +1,34 @@
+const DEFAULT_TIME = '2027-03-18T09:00:00Z';
+
+/** Inactive tabs and routes stay in the DOM, but role queries skip them. */
+export function getControl(page, role, name) {
+  return page.getByRole(role, { name, exact: true }).first();
+}
+
+export function pressControl(page, role, name) {
+  return getControl(page, role, name).click();
+}
+
+export function pressButton(page, name) {
+  return pressControl(page, 'button', name);
+}
+
+export function enterText(page, label, text) {
+  return getControl(page, 'textbox', label).fill(text);
+}
+
+export async function waitUntilLoaded(page) {
+  await page.locator('button:visible').first().waitFor();
+  await getControl(page, 'progressbar', 'Loading').waitFor({ state: 'detached' });
+}
+
+/** Opens `path` on a new install that is seeded with `sample`. The clock runs on from `now`. */
+export async function openApp(
+  page,
+  { path = '/', sample = 'typical', textScale = 'm', now = DEFAULT_TIME } = {},
+) {
+  await page.clock.install({ time: now });
+  const separator = path.includes('?') ? '&' : '?';
+  await page.goto(`${path}${separator}${new URLSearchParams({ sample, textScale })}`);
+  await waitUntilLoaded(page);
+}

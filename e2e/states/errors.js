@@ -1,0 +1,1 @@
+export const STATES = [{ name: 'error-not-found', path: '/unknown-route' }];
