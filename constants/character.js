@@ -237,3 +237,14 @@ export const DEFAULT_CHARACTER = {
   accessory: 'none',
   nickname: '',
 };
+
+export const MAX_NICKNAME_LENGTH = 20;
+
+/** The options of each attribute of the character's appearance, keyed by column name. */
+export const APPEARANCE_OPTIONS = {
+  skinTone: SKIN_TONES,
+  hairStyle: HAIR_STYLES,
+  hairColour: HAIR_COLOURS,
+  outfit: OUTFITS,
+  accessory: ACCESSORIES,
+};
