@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { TitledCard } from '@/components/ui/TitledCard';
+import SOURCES from '@/content/sources.json';
+import { groupSourcesByPublisher } from '@/lib/learn/sources';
+
+/** A card titled "Sources". It has no links, because the pages are not all written for children. */
+export function SourceList({ sourceIds }) {
+  const sources = SOURCES.filter((source) => sourceIds.includes(source.id));
+  return (
+    <TitledCard title="Sources">
+      <View role="list" className="gap-2.5 p-4">
+        {groupSourcesByPublisher(sources).map(({ publisher, titles }) => (
+          <View key={publisher} accessible role="listitem">
+            <Text variant="caption" weight="semibold">
+              {publisher}
+            </Text>
+            <Text variant="caption" color="muted-foreground">
+              {titles.join(' · ')}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </TitledCard>
+  );
+}
