@@ -1,0 +1,20 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+
+import { openCheckerAnswer } from '@/components/checker/openCheckerAnswer';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Text } from '@/components/ui/Text';
+
+export function AdvisoryCard({ message, checkerId }) {
+  return (
+    <Callout hue="amber" icon={MessageCircle} title="Worth a chat">
+      <Text>{message}</Text>
+      <Button
+        variant="inset"
+        label="See what to do"
+        className="mt-1"
+        onPress={() => openCheckerAnswer(checkerId)}
+      />
+    </Callout>
+  );
+}

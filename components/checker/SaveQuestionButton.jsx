@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Inbox from 'lucide-react-native/icons/inbox';
+
+import { announceMessage } from '@/components/ui/announcements';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Text } from '@/components/ui/Text';
+import { VISIBILITY_NOTICE } from '@/constants/notices';
+import { DEFAULT_RECIPIENT } from '@/constants/questions';
+import { useAddQuestion } from '@/hooks/questions/useQuestions';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { questionSchema } from '@/schemas/question';
+
+// Its button is lower than the save button was, so the second press of a double tap cannot hit it.
+function SavedConfirmation() {
+  return (
+    <Callout hue="green" icon={Check} title="Question saved">
+      <Text variant="caption">{VISIBILITY_NOTICE}</Text>
+      <Button
+        variant="inset"
+        label="Open question box"
+        className="mt-1"
+        onPress={() => router.navigate('/questions')}
+      />
+    </Callout>
+  );
+}
+
+/** Saves `text` to the question box. While `isSaved` is true, a confirmation replaces the button. */
+export function SaveQuestionButton({ text, sourceCheckerId, isSaved, onSaved, ...buttonProps }) {
+  const addQuestion = useAddQuestion();
+  const [saveQuestion, isSaving] = useAsyncAction(async () => {
+    const question = questionSchema.parse({ text, forWhom: DEFAULT_RECIPIENT });
+    await addQuestion({ ...question, sourceCheckerId });
+    announceMessage('Question saved');
+    onSaved?.();
+  });
+
+  if (isSaved) {
+    return <SavedConfirmation />;
+  }
+  return <Button icon={Inbox} isBusy={isSaving} onPress={saveQuestion} {...buttonProps} />;
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import BookA from 'lucide-react-native/icons/book-a';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Layers from 'lucide-react-native/icons/layers';
+
+import { CheckerRow } from '@/components/checker/CheckerRow';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { findCheckerItem } from '@/content/checker';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+
+const RESULT_TYPES = {
+  guide: {
+    caption: 'Guide',
+    icon: BookOpen,
+    hue: 'blue',
+    getHref: (id) => ({ pathname: '/guides/[id]', params: { id } }),
+  },
+  myth: {
+    // The title is a false statement, so the row must say so.
+    caption: 'Myth · This isn’t true',
+    icon: Layers,
+    hue: 'orange',
+    getHref: (mythId) => ({ pathname: '/myths', params: { mythId } }),
+  },
+  glossary: {
+    caption: 'Glossary word',
+    icon: BookA,
+    hue: 'teal',
+    getHref: (termId) => ({ pathname: '/glossary', params: { termId } }),
+  },
+};
+
+export function SearchResultRow({ result }) {
+  const isCompactLayout = useIsCompactLayout();
+  if (result.type === 'checker') {
+    return <CheckerRow item={findCheckerItem(result.id)} caption="Is it normal?" />;
+  }
+
+  const { caption, icon, hue, getHref } = RESULT_TYPES[result.type];
+  return (
+    <MenuRow
+      icon={isCompactLayout ? null : icon}
+      hue={hue}
+      title={result.title}
+      subtitle={caption}
+      onPress={() => router.navigate(getHref(result.id))}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+/** Keyed by the `topic` of a checker item. */
+export const TOPIC_LABELS = {
+  'growing-up': 'Growing up',
+  breasts: 'Breasts',
+  'hair-and-skin': 'Hair and skin',
+  'discharge-and-wee': 'Discharge and wee',
+  periods: 'Periods',
+  'period-pain': 'Period pain',
+  'period-products': 'Pads and tampons',
+  'food-and-sleep': 'Food and sleep',
+  feelings: 'Feelings',
+  safety: 'Staying safe',
+};
