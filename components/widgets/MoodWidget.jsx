@@ -1,0 +1,10 @@
+import { CheckInButtons } from '@/components/feelings/CheckInButtons';
+import { TitledCard } from '@/components/ui/TitledCard';
+
+export function MoodWidget() {
+  return (
+    <TitledCard title="How are you feeling?">
+      <CheckInButtons />
+    </TitledCard>
+  );
+}
