@@ -2,7 +2,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 
-export function BulletList({ items, isOrdered = false, variant = 'reading', color }) {
+/** `items` are strings. The optional `renderText(item)` returns an item's inline content. */
+export function BulletList({ items, isOrdered = false, variant = 'reading', color, renderText }) {
   return (
     <View role="list" className="gap-2">
       {items.map((item, index) => (
@@ -17,7 +18,7 @@ export function BulletList({ items, isOrdered = false, variant = 'reading', colo
             {isOrdered ? `${index + 1}.` : '•'}
           </Text>
           <Text variant={variant} color={color} className="flex-1">
-            {item}
+            {renderText ? renderText(item) : item}
           </Text>
         </View>
       ))}
