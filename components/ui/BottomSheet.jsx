@@ -8,14 +8,17 @@ import { Text } from '@/components/ui/Text';
 
 const MAX_HEIGHT_RATIO = 0.9;
 
-/** A sheet that is open while mounted. Its content scrolls if it exceeds the window. */
-export function BottomSheet({ title, onClose, children }) {
+/**
+ * A sheet that is open while mounted. Its content scrolls if it exceeds the window. `container`
+ * replaces Overlay where there is no portal host.
+ */
+export function BottomSheet({ title, onClose, container: Container = Overlay, children }) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const maxHeight = (height - insets.top) * MAX_HEIGHT_RATIO;
 
   return (
-    <Overlay onBackdropPress={onClose}>
+    <Container onBackdropPress={onClose}>
       <DialogPrimitive.Root open onOpenChange={onClose} className="mt-auto">
         <DialogPrimitive.Content
           aria-label={title}
@@ -36,6 +39,6 @@ export function BottomSheet({ title, onClose, children }) {
           </ScrollView>
         </DialogPrimitive.Content>
       </DialogPrimitive.Root>
-    </Overlay>
+    </Container>
   );
 }
