@@ -1,3 +1,6 @@
+import { useState } from 'react';
+
+import { HelpScreen } from '@/components/help/HelpScreen';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -5,11 +8,17 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 
 /** Replaces the whole app, so it uses neither the router nor the database. */
 export function FatalErrorScreen({ title, message, onRetry }) {
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+
+  if (isHelpOpen) {
+    return <HelpScreen onBack={() => setIsHelpOpen(false)} />;
+  }
   return (
     <Screen headerLeft={null}>
       <ScrollBody>
         <EmptyState scene="repair" title={title} message={message}>
           <Button label="Try again" onPress={onRetry} />
+          <Button label="Get help" variant="secondary" onPress={() => setIsHelpOpen(true)} />
         </EmptyState>
       </ScrollBody>
     </Screen>

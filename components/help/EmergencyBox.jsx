@@ -1,0 +1,54 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useHelpCountry } from '@/hooks/help/useHelpCountry';
+
+const TEXT_COLOR = 'primary-foreground';
+
+// The country is always shown: 111 is for emergencies in New Zealand, but not in Britain.
+function EmergencyNumber({ country }) {
+  return (
+    <View accessible className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="display" color={TEXT_COLOR} className="shrink">
+          Call {country.emergencyNumber}
+        </Text>
+        <View className="shrink flex-row items-center gap-1">
+          <Icon icon={MapPin} color={TEXT_COLOR} size={16} />
+          <Text weight="semibold" color={TEXT_COLOR} className="shrink">
+            {country.name}
+          </Text>
+        </View>
+      </View>
+      {country.emergencyNote && (
+        <Text variant="reading" weight="semibold" color={TEXT_COLOR}>
+          {country.emergencyNote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Shows the emergency number as text. `countryCode` overrides the help country. */
+export function EmergencyBox({ countryCode }) {
+  const country = useHelpCountry(countryCode);
+  return (
+    <Card className="gap-1 bg-destructive">
+      <Heading variant="reading" color={TEXT_COLOR}>
+        Contact local emergency services
+      </Heading>
+      {country.emergencyNumber ? (
+        <EmergencyNumber country={country} />
+      ) : (
+        <Text variant="title" color={TEXT_COLOR}>
+          Call the emergency number where you are
+        </Text>
+      )}
+      <Text color={TEXT_COLOR}>Tell an adult near you too. Alcove can’t call for you.</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { CountryRow } from '@/components/help/CountryRow';
+import { CountrySheet } from '@/components/help/CountrySheet';
+import { DisclosureRow } from '@/components/help/DisclosureRow';
+import { EmergencyBox } from '@/components/help/EmergencyBox';
+import { HelplineList } from '@/components/help/HelplineList';
+import { HelpTopics } from '@/components/help/HelpTopics';
+import { InlineOverlay } from '@/components/help/InlineOverlay';
+import { ServiceList } from '@/components/help/ServiceList';
+import { TeacherCardSheet } from '@/components/help/TeacherCardSheet';
+import { BackButton } from '@/components/navigation/BackButton';
+import { Screen } from '@/components/navigation/Screen';
+import { Card } from '@/components/ui/Card';
+import { Footnote } from '@/components/ui/Footnote';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Section } from '@/components/ui/Section';
+import { EDUCATION_NOTICE } from '@/constants/notices';
+import { useHelpCountry } from '@/hooks/help/useHelpCountry';
+import { listSecondaryServices } from '@/lib/support';
+
+function SecondaryServices({ country, hasLinks }) {
+  return (
+    <Card className="p-0">
+      <DisclosureRow
+        icon={LifeBuoy}
+        hue="green"
+        title="More places to get help"
+        contentClassName="border-t border-border"
+      >
+        <ServiceList services={listSecondaryServices(country)} hasLinks={hasLinks} />
+      </DisclosureRow>
+    </Card>
+  );
+}
+
+/** The Get help screen. `countryCode` overrides the help country unless it is `null`. */
+export function HelpView({ countryCode, onCountryChange, hasLinks, onBack }) {
+  const country = useHelpCountry(countryCode);
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const closeSheet = () => setOpenSheetName(null);
+
+  return (
+    <View className="flex-1">
+      <View aria-hidden={openSheetName !== null} collapsable={false} className="flex-1">
+        <Screen title="Get help" headerLeft={<BackButton onPress={onBack} />}>
+          <ScrollBody>
+            <Section title="In danger, badly hurt or very ill?">
+              <EmergencyBox countryCode={country.code} />
+            </Section>
+            <CountryRow country={country} onPress={() => setOpenSheetName('country')} />
+            <HelpTopics onShowTeacherCard={() => setOpenSheetName('teacherCard')} />
+            <HelplineList countryCode={country.code} hasLinks={hasLinks} />
+            {country.services.length > 0 && (
+              <SecondaryServices country={country} hasLinks={hasLinks} />
+            )}
+            <Footnote>{EDUCATION_NOTICE}</Footnote>
+          </ScrollBody>
+        </Screen>
+      </View>
+      {openSheetName === 'country' && (
+        <CountrySheet
+          selectedCode={country.code}
+          onSelect={onCountryChange}
+          onClose={closeSheet}
+          container={InlineOverlay}
+        />
+      )}
+      {openSheetName === 'teacherCard' && <TeacherCardSheet onClose={closeSheet} />}
+    </View>
+  );
+}

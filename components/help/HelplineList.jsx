@@ -1,0 +1,14 @@
+import { ServiceList } from '@/components/help/ServiceList';
+import { Section } from '@/components/ui/Section';
+import { useHelpCountry } from '@/hooks/help/useHelpCountry';
+import { listPrimaryServices } from '@/lib/support';
+
+/** A titled list of a child's main helplines. `countryCode` overrides the help country. */
+export function HelplineList({ countryCode, hasLinks }) {
+  const country = useHelpCountry(countryCode);
+  return (
+    <Section title="Talk to someone now" caption={country.name}>
+      <ServiceList services={listPrimaryServices(country)} hasLinks={hasLinks} />
+    </Section>
+  );
+}

@@ -1,0 +1,11 @@
+import { Pressable, View } from 'react-native';
+
+/** An Overlay that covers its parent view. The lock and fatal error screens have no portal host. */
+export function InlineOverlay({ onBackdropPress, children }) {
+  return (
+    <View className="absolute inset-0 bg-backdrop">
+      <Pressable aria-hidden tabIndex={-1} onPress={onBackdropPress} className="flex-1" />
+      {children}
+    </View>
+  );
+}
