@@ -1,3 +1,5 @@
+export const MAX_DAY_NOTE_LENGTH = 500;
+
 // The keys of each label map are the values stored in the database.
 
 export const FLOW_LABELS = {

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { isValidDate } from '@/lib/dates';
 
-export const dateSchema = z.string().refine(isValidDate, 'Choose a date.');
+export const dateSchema = z.custom(isValidDate, 'Choose a date.');
 
 // expo-sqlite on iOS truncates bound text at the first U+0000.
 function normalizeText(text) {

@@ -49,13 +49,17 @@ function buildMarkings(month, selectedDate, today) {
   return Object.fromEntries(entries);
 }
 
-/** Every date is selectable, so that the caller can explain why it refuses one. */
-export function DateSheet({ title, initialDate, selectedDate, onSelect, onClose }) {
+/**
+ * Every date is selectable, so that the caller can explain why it refuses one.
+ * `children` are drawn above the calendar.
+ */
+export function DateSheet({ title, initialDate, selectedDate, onSelect, onClose, children }) {
   const today = useCurrentDate();
   const [month, setMonth] = useState(getMonth(initialDate));
 
   return (
     <BottomSheet title={title} onClose={onClose}>
+      {children}
       <Card className="-mx-1 p-1">
         <MonthCalendar
           month={month}

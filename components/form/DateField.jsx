@@ -15,15 +15,15 @@ import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatFullDate } from '@/lib/format';
 
 /**
- * Holds a date. With an `emptyLabel` it is optional and can hold `null`; the calendar then opens on
- * the month of `initialDate`, which defaults to today.
+ * Holds a date or `null`. While it is `null`, the field shows `emptyLabel` and the calendar opens at
+ * `initialDate`, which defaults to today.
  */
-export function DateField({ name, label, emptyLabel, initialDate }) {
+export function DateField({ name, label, emptyLabel, initialDate, isRequired = false }) {
   const { field, fieldState } = useController({ name });
   const today = useCurrentDate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const valueText = field.value ? formatFullDate(field.value, today) : emptyLabel;
-  const canClear = Boolean(emptyLabel && field.value);
+  const canClear = !isRequired && field.value !== null;
 
   function openSheet() {
     Keyboard.dismiss();

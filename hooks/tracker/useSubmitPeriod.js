@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+
+import { useConfirmation } from '@/context/ConfirmationProvider';
+import { useSavePeriod } from '@/hooks/tracker/usePeriods';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { formatDateRange, formatShortDate } from '@/lib/format';
+import { findConflictingPeriod, getLongPeriodDayCount } from '@/lib/tracker/periods';
+
+function describeConflict(period, conflictingPeriod, today) {
+  const conflictingName = conflictingPeriod.endDate
+    ? `your period of ${formatDateRange(conflictingPeriod, today)}`
+    : `the period that started on ${formatShortDate(conflictingPeriod.startDate, today)}`;
+
+  if (!period.endDate && period.startDate < conflictingPeriod.startDate) {
+    return `With no end date, this one could run into ${conflictingName}. Add the day it ended. Nothing was saved.`;
+  }
+  return `This overlaps ${conflictingName}. Nothing was saved.`;
+}
+
+/**
+ * Returns an async function that saves a period unless it overlaps one of `periods` or the user
+ * declines to confirm its length. It resolves to the saved id, or to `null` if nothing was saved.
+ */
+export function useSubmitPeriod(periods) {
+  const today = useCurrentDate();
+  const savePeriod = useSavePeriod();
+  const requestConfirmation = useConfirmation();
+
+  async function reportConflict(period, conflictingPeriod) {
+    const shouldEdit = await requestConfirmation({
+      title: 'Two periods can’t overlap',
+      description: describeConflict(period, conflictingPeriod, today),
+      confirmLabel: 'Edit the other period',
+      cancelLabel: 'OK',
+    });
+    if (shouldEdit) {
+      // `push` keeps an open period form and its draft below the new one.
+      router.push({ pathname: '/forms/period', params: { id: conflictingPeriod.id } });
+    }
+  }
+
+  function confirmLength(dayCount) {
+    return requestConfirmation({
+      title: `That makes it ${dayCount} days long`,
+      description: 'That’s longer than most periods. Are the dates right?',
+      confirmLabel: 'Yes, save it',
+      cancelLabel: 'No, go back',
+    });
+  }
+
+  return async function submitPeriod(period) {
+    const conflictingPeriod = findConflictingPeriod(period, periods);
+    if (conflictingPeriod) {
+      await reportConflict(period, conflictingPeriod);
+      return null;
+    }
+    const longDayCount = getLongPeriodDayCount(period);
+    if (longDayCount !== null && !(await confirmLength(longDayCount))) {
+      return null;
+    }
+    return savePeriod(period);
+  };
+}
