@@ -1,0 +1,72 @@
+import { secondsInMinute } from 'date-fns/constants';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { TimerControls } from '@/components/study/TimerControls';
+import { TimerDial } from '@/components/study/TimerDial';
+import { TimerPresetPicker } from '@/components/study/TimerPresetPicker';
+import { TimerStatusMessage } from '@/components/study/TimerStatusMessage';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { Text } from '@/components/ui/Text';
+import { DEFAULT_FOCUS_PRESET, TIMER_KINDS } from '@/constants/study';
+import { useCountdown } from '@/hooks/study/useCountdown';
+import { useFocusMinutes } from '@/hooks/study/useFocusTimer';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { useHapticPulse } from '@/hooks/useHapticPulse';
+import { useWakeLock } from '@/hooks/useWakeLock';
+import { getNextPreset } from '@/lib/focusTimer';
+
+function useFinishPulse(status) {
+  const playHapticPulse = useHapticPulse();
+  const previousStatusRef = useRef(status);
+
+  useEffect(() => {
+    if (previousStatusRef.current === 'running' && status === 'finished') {
+      playHapticPulse();
+    }
+    previousStatusRef.current = status;
+  }, [status, playHapticPulse]);
+}
+
+function TimerHeader({ hue }) {
+  const { data: focusMinutes } = useFocusMinutes(useCurrentDate());
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Heading>Focus timer</Heading>
+      {focusMinutes > 0 && (
+        <Text variant="caption" weight="semibold" color={hue}>
+          {focusMinutes} min today
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** `timer` is `null` while idle. */
+export function FocusTimerCard({ timer }) {
+  const [selectedPreset, setSelectedPreset] = useState(DEFAULT_FOCUS_PRESET);
+  const { status, remainingSeconds } = useCountdown(timer);
+  const { kind, plannedMinutes } = timer ?? selectedPreset;
+  const { hue } = TIMER_KINDS[kind];
+
+  useWakeLock(status === 'running' && kind === 'focus');
+  useFinishPulse(status);
+
+  return (
+    <Card hue={hue} className="gap-4">
+      <TimerHeader hue={hue} />
+      <TimerDial
+        kind={kind}
+        plannedMinutes={plannedMinutes}
+        remainingSeconds={remainingSeconds ?? plannedMinutes * secondsInMinute}
+      />
+      {status === 'idle' ? (
+        <TimerPresetPicker value={selectedPreset} onChange={setSelectedPreset} />
+      ) : (
+        <TimerStatusMessage kind={kind} status={status} />
+      )}
+      <TimerControls status={status} nextPreset={getNextPreset(timer, selectedPreset)} />
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import Timer from 'lucide-react-native/icons/timer';
+
+import { MenuRow } from '@/components/ui/MenuRow';
+import { TIMER_KINDS } from '@/constants/study';
+import { useCountdown } from '@/hooks/study/useCountdown';
+import { useFocusTimer } from '@/hooks/study/useFocusTimer';
+import { useOpenTaskCounts } from '@/hooks/study/useTasks';
+import { roundUpToMinutes } from '@/lib/focusTimer';
+import { formatCount } from '@/lib/format';
+
+function useStudySubtitle() {
+  const { data: timer } = useFocusTimer();
+  const { status, remainingSeconds } = useCountdown(timer);
+  const { data: taskCounts } = useOpenTaskCounts();
+
+  if (status === 'running' || status === 'paused') {
+    const statusLabel = status === 'paused' ? 'Paused' : TIMER_KINDS[timer.kind].label;
+    return `${statusLabel} · ${roundUpToMinutes(remainingSeconds)} min left`;
+  }
+  return taskCounts?.dueCount > 0
+    ? `${formatCount(taskCounts.dueCount, 'task')} due this week`
+    : 'Focus timer, planner, tips';
+}
+
+export function StudyMenuRow() {
+  const subtitle = useStudySubtitle();
+  return (
+    <MenuRow
+      icon={Timer}
+      hue="amber"
+      title="Study zone"
+      subtitle={subtitle}
+      onPress={() => router.navigate('/study')}
+    />
+  );
+}

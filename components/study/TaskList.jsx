@@ -1,0 +1,43 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Sun from 'lucide-react-native/icons/sun';
+import { View } from 'react-native';
+
+import { TaskCard } from '@/components/study/TaskCard';
+import { CalloutHeading } from '@/components/ui/Callout';
+import { ListBody } from '@/components/ui/ListBody';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { groupTasks } from '@/lib/planner';
+
+const GROUP_HEADINGS = {
+  overdue: { title: 'Overdue', hue: 'orange', icon: CalendarClock },
+  today: { title: 'Today', hue: 'amber', icon: Sun },
+  later: { title: 'Later', hue: 'blue', icon: CalendarDays },
+  undated: { title: 'No date', hue: 'purple', icon: StickyNote },
+  done: { title: 'Done', hue: 'green', icon: CircleCheck },
+};
+
+export function TaskList({ tasks, onEndReached }) {
+  const today = useCurrentDate();
+  // Unlike a SectionList, a flat list keeps a card mounted when its task changes group.
+  const rows = groupTasks(tasks, today).flatMap((group) => [
+    { id: `heading-${group.id}`, heading: GROUP_HEADINGS[group.id] },
+    ...group.tasks.map((task) => ({ id: task.id, task })),
+  ]);
+
+  function renderRow({ item: { heading, task } }) {
+    return task ? (
+      <TaskCard task={task} today={today} />
+    ) : (
+      <View className="pt-2.5">
+        <CalloutHeading {...heading} />
+      </View>
+    );
+  }
+
+  return (
+    <ListBody hasFloatingButton data={rows} renderItem={renderRow} onEndReached={onEndReached} />
+  );
+}
