@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { DatabaseErrorScreen } from '@/components/errors/DatabaseErrorScreen';
 import { useAdapters } from '@/context/AdaptersContext';
-import { DatabaseContext } from '@/context/DatabaseContext';
+import { DatabaseContext, SetDatabaseContext } from '@/context/DatabaseContext';
 import { UnsupportedSchemaError } from '@/db/migrateDatabase';
 import { openDatabase } from '@/db/openDatabase';
 import { getSettings } from '@/db/repositories/settings';
@@ -40,6 +40,10 @@ export function DatabaseProvider({ children }) {
     setAttemptCount(attemptCount + 1);
   }
 
+  function setDatabase(database) {
+    setResult({ database, error: null });
+  }
+
   if (result === null) {
     return null;
   }
@@ -51,5 +55,9 @@ export function DatabaseProvider({ children }) {
       />
     );
   }
-  return <DatabaseContext value={result.database}>{children}</DatabaseContext>;
+  return (
+    <DatabaseContext value={result.database}>
+      <SetDatabaseContext value={setDatabase}>{children}</SetDatabaseContext>
+    </DatabaseContext>
+  );
 }

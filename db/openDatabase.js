@@ -21,12 +21,29 @@ async function runInTransaction(sql, operation) {
 
 // expo-sqlite runs calls concurrently, so every use of the connection goes through one queue.
 // An operation that awaits another call on the same database would deadlock.
-function createDatabase(connection) {
+function createDatabase(connection, enqueueTask = createTaskQueue()) {
   const sql = createSqlClient(connection);
-  const enqueueTask = createTaskQueue();
+  let isSuperseded = false;
+
+  function runTransaction(operation) {
+    if (isSuperseded) {
+      throw new Error('Transaction rejected: runFinalTransaction superseded this database handle');
+    }
+    return runInTransaction(sql, operation);
+  }
+
+  // For an operation that replaces all data. After its commit this handle rejects transactions, so
+  // a queued or late write cannot reinsert an old row. `nextDatabase` is the handle for new writes.
+  async function runFinalTransaction(operation) {
+    const result = await runTransaction(operation);
+    isSuperseded = true;
+    return { result, nextDatabase: createDatabase(connection, enqueueTask) };
+  }
+
   return {
     runQuery: (operation) => enqueueTask(() => operation(sql)),
-    runTransaction: (operation) => enqueueTask(() => runInTransaction(sql, operation)),
+    runTransaction: (operation) => enqueueTask(() => runTransaction(operation)),
+    runFinalTransaction: (operation) => enqueueTask(() => runFinalTransaction(operation)),
     closeConnection: () => enqueueTask(() => connection.closeAsync()),
   };
 }
