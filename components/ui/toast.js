@@ -20,3 +20,7 @@ export function showErrorToast(message) {
   announceMessage(message);
   Toast.show({ type: 'error', text1: message, visibilityTime: LONG_DURATION_MS });
 }
+
+export function hideToast() {
+  Toast.hide();
+}
