@@ -1,0 +1,25 @@
+import { useState } from 'react';
+
+import { CountryRow } from '@/components/help/CountryRow';
+import { CountrySheet } from '@/components/help/CountrySheet';
+import { useHelpCountry } from '@/hooks/help/useHelpCountry';
+import { useSetting } from '@/hooks/settings/useSetting';
+
+export function CountrySetting() {
+  const [countryCode, saveCountryCode] = useSetting('helpCountry');
+  const country = useHelpCountry(countryCode);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <CountryRow country={country} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <CountrySheet
+          selectedCode={country.code}
+          onSelect={saveCountryCode}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
