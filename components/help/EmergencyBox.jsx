@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useHelpCountry } from '@/hooks/help/useHelpCountry';
 
 const TEXT_COLOR = 'primary-foreground';
+const DEFAULT_ADVICE = 'Tell an adult you trust too, if one is near. Alcove can’t call for you.';
 
 // The country is always shown: 111 is for emergencies in New Zealand, but not in Britain.
 function EmergencyNumber({ country }) {
@@ -34,7 +35,7 @@ function EmergencyNumber({ country }) {
 }
 
 /** Shows the emergency number as text. `countryCode` overrides the help country. */
-export function EmergencyBox({ countryCode }) {
+export function EmergencyBox({ countryCode, advice = DEFAULT_ADVICE }) {
   const country = useHelpCountry(countryCode);
   return (
     <Card className="gap-1 bg-destructive">
@@ -48,7 +49,7 @@ export function EmergencyBox({ countryCode }) {
           Call the emergency number where you are
         </Text>
       )}
-      <Text color={TEXT_COLOR}>Tell an adult near you too. Alcove can’t call for you.</Text>
+      <Text color={TEXT_COLOR}>{advice}</Text>
     </Card>
   );
 }

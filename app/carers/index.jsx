@@ -1,0 +1,22 @@
+import { ArticleGroup } from '@/components/carers/ArticleGroup';
+import { CarersHeader } from '@/components/carers/CarersHeader';
+import { Screen } from '@/components/navigation/Screen';
+import { Footnote } from '@/components/ui/Footnote';
+import { ListBody } from '@/components/ui/ListBody';
+import { CARER_ARTICLE_GROUPS } from '@/constants/carers';
+import { EDUCATION_NOTICE } from '@/constants/notices';
+
+export default function CarersRoute() {
+  return (
+    <Screen title="Parents & carers">
+      <ListBody
+        data={CARER_ARTICLE_GROUPS}
+        keyExtractor={(group) => group.title}
+        renderItem={({ item }) => <ArticleGroup group={item} />}
+        initialNumToRender={1}
+        ListHeaderComponent={CarersHeader}
+        ListFooterComponent={<Footnote>{EDUCATION_NOTICE}</Footnote>}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+export const CARER_ARTICLE_GROUPS = [
+  {
+    title: 'Getting started',
+    articleIds: ['starting-the-talk', 'what-to-buy', 'never-had-a-period', 'privacy'],
+  },
+  {
+    title: 'Everyday life',
+    articleIds: [
+      'school-sport-and-trips',
+      'food-and-body-talk',
+      'life-online',
+      'disabled-and-neurodivergent-children',
+    ],
+  },
+  {
+    title: 'If you’re worried',
+    articleIds: [
+      'when-to-call-a-doctor',
+      'early-or-late-puberty',
+      'moods-and-self-harm',
+      'if-a-child-tells-you-of-harm',
+    ],
+  },
+];
+
+/** Each article has a Scene (`sceneName`, `hue`) or reuses a guide's cover (`guideId`). */
+export const CARER_ARTICLE_COVERS = {
+  'starting-the-talk': { sceneName: 'questions', hue: 'orange' },
+  'what-to-buy': { guideId: 'period-products' },
+  'never-had-a-period': { guideId: 'first-period' },
+  privacy: { sceneName: 'padlock', hue: 'blue' },
+  'school-sport-and-trips': { guideId: 'school' },
+  'food-and-body-talk': { guideId: 'food' },
+  'life-online': { guideId: 'online-safety' },
+  'disabled-and-neurodivergent-children': { sceneName: 'checklist', hue: 'teal' },
+  'when-to-call-a-doctor': { guideId: 'period-pain' },
+  'early-or-late-puberty': { guideId: 'growth' },
+  'moods-and-self-harm': { guideId: 'feelings' },
+  'if-a-child-tells-you-of-harm': { guideId: 'personal-boundaries' },
+};
+
+export const STARTER_TOPIC_HUES = {
+  'Growing up': 'green',
+  Periods: 'purple',
+  Feelings: 'blue',
+  'Food and body image': 'orange',
+  'Friends and boundaries': 'amber',
+  'Life online': 'teal',
+};
