@@ -18,3 +18,5 @@ export const TABLE_LABELS = {
 };
 
 export const TABLE_NAMES = Object.keys(TABLE_LABELS);
+
+export const MAX_EXPORT_SIZE_MB = 50;

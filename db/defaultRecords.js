@@ -3,11 +3,13 @@ import { ROUTINE_KINDS } from '@/constants/routines';
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { insertRecords } from '@/db/records';
 
+export const DEFAULT_ROUTINES = ROUTINE_KINDS.map((kind) => ({ id: kind, kind }));
+
 /** Inserts the rows that a new install has. */
 export function insertDefaultRecords(sql) {
   return insertRecords(sql, {
     settings: [DEFAULT_SETTINGS],
     character: [DEFAULT_CHARACTER],
-    routines: ROUTINE_KINDS.map((kind) => ({ id: kind, kind })),
+    routines: DEFAULT_ROUTINES,
   });
 }

@@ -1,0 +1,34 @@
+import Eye from 'lucide-react-native/icons/eye';
+
+import { ArchiveBanner } from '@/components/data/ArchiveBanner';
+import { ExportButton } from '@/components/data/ExportButton';
+import { ExportContentsCard } from '@/components/data/ExportContentsCard';
+import { Screen } from '@/components/navigation/Screen';
+import { Callout } from '@/components/ui/Callout';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { useRecordCounts } from '@/hooks/data/useExport';
+
+export default function ExportRoute() {
+  const recordCountsQuery = useRecordCounts();
+  return (
+    <Screen title="Export">
+      <ScrollBody>
+        <ArchiveBanner
+          title="Keep a copy of your things"
+          message="A new or reset phone starts empty. This file is how you bring everything with you."
+        />
+        <Callout hue="amber" icon={Eye} title="Anyone with the file can read it">
+          <Text>
+            That means your notes too. Your PIN doesn’t lock the file, so keep it somewhere private.
+          </Text>
+        </Callout>
+        <ExportButton />
+        <QueryBoundary queries={[recordCountsQuery]}>
+          {(recordCounts) => <ExportContentsCard recordCounts={recordCounts} />}
+        </QueryBoundary>
+      </ScrollBody>
+    </Screen>
+  );
+}

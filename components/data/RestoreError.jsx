@@ -1,0 +1,19 @@
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+/** `children` is the button that opens the file picker. */
+export function RestoreError({ message, children }) {
+  useAnnouncement(message);
+  return (
+    <ScrollBody>
+      <EmptyState scene="repair" title="Couldn’t use that file" message={message}>
+        {children}
+        <Text variant="caption" color="muted-foreground" className="mt-1 text-center">
+          Nothing in Alcove has changed.
+        </Text>
+      </EmptyState>
+    </ScrollBody>
+  );
+}

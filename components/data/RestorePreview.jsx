@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import { ExportContentsCard } from '@/components/data/ExportContentsCard';
+import { RestoreButton } from '@/components/data/RestoreButton';
+import { CharacterPortrait } from '@/components/illustrations/character/CharacterPortrait';
+import { GradientCard } from '@/components/ui/GradientCard';
+import { Heading } from '@/components/ui/Heading';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import { formatIsoString } from '@/lib/format';
+
+function countRecords(recordsByTable) {
+  return Object.fromEntries(
+    Object.entries(recordsByTable).map(([tableName, records]) => [tableName, records.length]),
+  );
+}
+
+/** `children` is the button that opens the file picker. */
+export function RestorePreview({ exportContent, children }) {
+  const { exportedAt, recordsByTable } = exportContent;
+  const [character] = recordsByTable.character;
+
+  return (
+    <ScrollBody>
+      <GradientCard hues={['blue', 'purple']} className="flex-row items-center gap-4">
+        <CharacterPortrait character={character} width={70} />
+        <View className="flex-1 gap-0.5">
+          <Heading variant="heading">
+            {character.nickname ? `${character.nickname}’s things` : 'Your things'}
+          </Heading>
+          <Text>Exported on {formatIsoString(exportedAt, "d MMMM yyyy 'at' HH:mm")}</Text>
+        </View>
+      </GradientCard>
+      <ExportContentsCard recordCounts={countRecords(recordsByTable)} />
+      <RestoreButton recordsByTable={recordsByTable} />
+      {children}
+    </ScrollBody>
+  );
+}
