@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While mounted, Android's back button calls `onBack`. A handler that mounts later takes priority. */
-export function useHardwareBack(onBack) {
+/** While `isEnabled`, Android's back button calls `onBack`. The latest enabled handler takes priority. */
+export function useHardwareBack(onBack, { isEnabled = true } = {}) {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (!isEnabled || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -14,5 +14,5 @@ export function useHardwareBack(onBack) {
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }
