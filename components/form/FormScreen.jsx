@@ -32,8 +32,18 @@ function DeleteButton({ label, onDelete, onDeleted, ...messages }) {
  * The frame of every form route. Save validates `form`, awaits `onSubmit(values)`, shows
  * `successMessage` and closes the route. If `onSubmit` rejects or resolves to `false`, the form stays
  * open with its values. `deletion` is the options of `useDeleteAction`, plus the button's `label`.
+ * `body` replaces the scrolling column of `children`, for a form with its own layout.
  */
-export function FormScreen({ title, form, onSubmit, successMessage, deletion, children }) {
+export function FormScreen({
+  title,
+  headerLeft = <CloseButton onPress={goBack} />,
+  form,
+  onSubmit,
+  successMessage,
+  deletion,
+  body,
+  children,
+}) {
   const { isDirty, errors } = useFormState({ control: form.control });
   const [isFinished, setIsFinished] = useState(false);
 
@@ -58,7 +68,7 @@ export function FormScreen({ title, form, onSubmit, successMessage, deletion, ch
   return (
     <Screen
       title={title}
-      headerLeft={<CloseButton onPress={goBack} />}
+      headerLeft={headerLeft}
       headerRight={
         <HeaderButton
           label="Save"
@@ -73,12 +83,16 @@ export function FormScreen({ title, form, onSubmit, successMessage, deletion, ch
           <ErrorMessage message={errors.root.message} />
         </Card>
       )}
-      <ScrollBody>
-        <View className="gap-6 pt-1">
-          <FormProvider {...form}>{children}</FormProvider>
-          {deletion && <DeleteButton {...deletion} onDeleted={() => setIsFinished(true)} />}
-        </View>
-      </ScrollBody>
+      <FormProvider {...form}>
+        {body ?? (
+          <ScrollBody>
+            <View className="gap-6 pt-1">
+              {children}
+              {deletion && <DeleteButton {...deletion} onDeleted={() => setIsFinished(true)} />}
+            </View>
+          </ScrollBody>
+        )}
+      </FormProvider>
     </Screen>
   );
 }
