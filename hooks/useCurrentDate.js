@@ -1,25 +1,9 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
+import { createClockSubscriber } from '@/hooks/createClockSubscriber';
 import { getLocalDate, getMillisecondsUntilMidnight } from '@/lib/dates';
 
-function subscribeToDateChanges(onChange) {
-  let timeoutId;
-
-  // Timers stop in the background, so a return to the foreground also reschedules.
-  function notifyAndReschedule() {
-    onChange();
-    clearTimeout(timeoutId);
-    timeoutId = setTimeout(notifyAndReschedule, getMillisecondsUntilMidnight(Date.now()));
-  }
-
-  notifyAndReschedule();
-  const subscription = AppState.addEventListener('change', notifyAndReschedule);
-  return () => {
-    clearTimeout(timeoutId);
-    subscription.remove();
-  };
-}
+const subscribeToDateChanges = createClockSubscriber(getMillisecondsUntilMidnight);
 
 function getCurrentDate() {
   return getLocalDate(Date.now());
