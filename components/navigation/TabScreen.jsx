@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HeaderButton } from '@/components/navigation/HeaderButton';
+import { GetHelpButton } from '@/components/navigation/GetHelpButton';
 import { Screen } from '@/components/navigation/Screen';
 
 export function TabScreen({ title, children }) {
@@ -11,11 +10,7 @@ export function TabScreen({ title, children }) {
   const contentInsets = useMemo(() => ({ ...windowInsets, bottom: 0 }), [windowInsets]);
 
   return (
-    <Screen
-      title={title}
-      headerLeft={null}
-      headerRight={<HeaderButton label="Get help" onPress={() => router.navigate('/help')} />}
-    >
+    <Screen title={title} headerLeft={null} headerRight={<GetHelpButton />}>
       <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
     </Screen>
   );
