@@ -3,8 +3,11 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 
 import { useConfirmation } from '@/context/ConfirmationProvider';
 
-/** While `hasUnsavedChanges`, asks before the route closes by button, gesture or Android back. */
-export function useDiscardGuard(hasUnsavedChanges) {
+/**
+ * While `hasUnsavedChanges`, asks before the route closes by button, gesture or Android back.
+ * `dialogOptions` overrides the wording of the confirmation.
+ */
+export function useDiscardGuard(hasUnsavedChanges, dialogOptions) {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
 
@@ -15,6 +18,7 @@ export function useDiscardGuard(hasUnsavedChanges) {
       confirmLabel: 'Leave',
       cancelLabel: 'Keep editing',
       isDestructive: true,
+      ...dialogOptions,
     });
     if (isConfirmed) {
       navigation.dispatch(data.action);
