@@ -1,0 +1,69 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+
+import { CoverPanel } from '@/components/learn/CoverPanel';
+import { QuizFeedback } from '@/components/quiz/QuizFeedback';
+import { QuizOption } from '@/components/quiz/QuizOption';
+import { Heading } from '@/components/ui/Heading';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useAppTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHapticPulse } from '@/hooks/useHapticPulse';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+
+const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
+
+function getOptionStatus(optionIndex, selectedIndex, correctIndex) {
+  if (selectedIndex === null) {
+    return 'selectable';
+  }
+  if (optionIndex === correctIndex) {
+    return 'correct';
+  }
+  return optionIndex === selectedIndex ? 'incorrect' : 'unselected';
+}
+
+/** `selectedIndex` is `null` until the question is answered. */
+export function QuizQuestion({ question, selectedIndex, onSelect }) {
+  const { guideId, prompt, options, correctIndex } = question;
+  const { isMotionReduced } = useAppTheme();
+  const isCompact = useIsCompactLayout();
+  const playHapticPulse = useHapticPulse();
+  const scrollRef = useRef(null);
+  useAnnouncement(prompt);
+
+  function selectOption(optionIndex) {
+    playHapticPulse();
+    onSelect(optionIndex);
+  }
+
+  // Scrolling to the end instead would hide the start of feedback that is taller than the viewport.
+  function scrollToFeedback({ nativeEvent }) {
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
+  }
+
+  return (
+    <ScrollBody ref={scrollRef}>
+      {!isCompact && <CoverPanel guideId={guideId} coverHeight={104} className="rounded-card" />}
+      <Heading variant="heading" className="py-1.5">
+        {prompt}
+      </Heading>
+      <View role="group" aria-label="Answers" className="gap-2">
+        {options.map((text, index) => (
+          <QuizOption
+            key={text}
+            letter={OPTION_LETTERS[index]}
+            text={text}
+            status={getOptionStatus(index, selectedIndex, correctIndex)}
+            onPress={() => selectOption(index)}
+          />
+        ))}
+      </View>
+      {selectedIndex !== null && (
+        <View onLayout={scrollToFeedback}>
+          <QuizFeedback question={question} isCorrect={selectedIndex === correctIndex} />
+        </View>
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,34 @@
+import { QUIZ_QUESTION_COUNT } from '@/constants/quiz';
+import SKIN_QUESTIONS from '@/content/quiz/skin.json';
+import { pressButton } from '@/e2e/actions';
+
+const GUIDE_QUIZ_PATH = '/quiz?guideId=skin';
+
+async function answerQuestion(page, { isCorrect }) {
+  const prompt = await page.getByRole('heading', { level: 2 }).textContent();
+  const { options, correctIndex } = SKIN_QUESTIONS.find((question) => question.prompt === prompt);
+  await pressButton(page, options.at(isCorrect ? correctIndex : correctIndex - 1));
+}
+
+async function finishQuiz(page, score) {
+  for (let index = 0; index < QUIZ_QUESTION_COUNT; index += 1) {
+    await answerQuestion(page, { isCorrect: index < score });
+    await pressButton(page, /Next question|See your score/);
+  }
+}
+
+export const STATES = [
+  { name: 'quiz-menu', path: '/quiz' },
+  { name: 'quiz-question', path: GUIDE_QUIZ_PATH },
+  {
+    name: 'quiz-correct',
+    path: GUIDE_QUIZ_PATH,
+    prepareState: (page) => answerQuestion(page, { isCorrect: true }),
+  },
+  {
+    name: 'quiz-incorrect',
+    path: GUIDE_QUIZ_PATH,
+    prepareState: (page) => answerQuestion(page, { isCorrect: false }),
+  },
+  { name: 'quiz-result', path: GUIDE_QUIZ_PATH, prepareState: (page) => finishQuiz(page, 7) },
+];
