@@ -2,12 +2,15 @@
 
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
-export async function pressControl(role, name) {
-  const control = screen.getByRole(role, { name });
+export async function pressElement(element) {
   // The handler's promise is not awaited: it can stay pending on a confirmation dialog.
   await act(async () => {
-    fireEvent.press(control);
+    fireEvent.press(element);
   });
+}
+
+export function pressControl(role, name) {
+  return pressElement(screen.getByRole(role, { name }));
 }
 
 export function pressButton(name) {

@@ -42,3 +42,9 @@ export function setQuestionAsked(sql, { id, asked }) {
 export function deleteQuestion(sql, id) {
   return sql.runStatement('DELETE FROM questions WHERE id = ?', [id]);
 }
+
+export function listClinicianQuestions(sql) {
+  return sql.getRows(
+    "SELECT * FROM questions WHERE asked = 0 AND forWhom IN ('nurse', 'doctor') ORDER BY createdAt",
+  );
+}

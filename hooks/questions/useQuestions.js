@@ -39,3 +39,7 @@ export function useSetQuestionAsked() {
 export function useDeleteQuestion() {
   return useDatabaseMutation(QUESTIONS_KEY, repository.deleteQuestion);
 }
+
+export function useClinicianQuestions() {
+  return useDatabaseQuery([...QUESTIONS_KEY, 'forClinician'], repository.listClinicianQuestions);
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { MissedLogButton } from '@/components/tracker/MissedLogButton';
+import { Button } from '@/components/ui/Button';
+import { createDeleteItem, createEditItem, OverflowMenu } from '@/components/ui/OverflowMenu';
+import { Text } from '@/components/ui/Text';
+import { usePeriodDeletion } from '@/hooks/tracker/usePeriodDeletion';
+import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { isValidCycleLength } from '@/lib/cycle';
+import { formatPeriodDates, formatPeriodLength } from '@/lib/tracker/labels';
+import { getDayNumber } from '@/lib/tracker/periods';
+
+const FULL_WIDTH_DAYS = 42;
+
+function getBarWidth(dayCount) {
+  return `${Math.min(dayCount / FULL_WIDTH_DAYS, 1) * 100}%`;
+}
+
+function CycleBar({ periodDayCount, cycleDayCount }) {
+  return (
+    <View className="h-2">
+      <View
+        className="absolute h-2 rounded-full bg-border"
+        style={{ width: getBarWidth(cycleDayCount) }}
+      />
+      <View
+        className="absolute h-2 min-w-2 rounded-full bg-purple"
+        style={{ width: getBarWidth(periodDayCount) }}
+      />
+    </View>
+  );
+}
+
+/** Takes an `entry` of `buildCycleHistory`. */
+export function HistoryRow({ entry, today }) {
+  const { period, isOpen, periodDayCount, cycleLengthDays } = entry;
+  const confirmAndDelete = useDeleteAction(usePeriodDeletion(period.id));
+  const datesText = formatPeriodDates(period, today);
+  const currentDayNumber = getDayNumber(period, today);
+  const isExcluded = cycleLengthDays !== null && !isValidCycleLength(cycleLengthDays);
+
+  function openPeriodForm() {
+    router.navigate({ pathname: '/forms/period', params: { id: period.id } });
+  }
+
+  return (
+    <View className="flex-row items-start pl-4 pt-0.5">
+      <View className="flex-1 gap-1.5 py-2.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text weight="semibold">{datesText}</Text>
+          <Text variant="caption" color="muted-foreground">
+            {cycleLengthDays === null
+              ? `Day ${currentDayNumber} so far`
+              : `${cycleLengthDays}-day cycle`}
+          </Text>
+        </View>
+        <CycleBar
+          periodDayCount={periodDayCount}
+          cycleDayCount={cycleLengthDays ?? currentDayNumber}
+        />
+        <Text variant="caption" color="muted-foreground">
+          {formatPeriodLength(entry)}
+          {isExcluded && ' · Cycle not used for estimates'}
+        </Text>
+        {!period.endDate && !isOpen && (
+          <Button
+            variant="link"
+            label="Add the end date"
+            onPress={openPeriodForm}
+            className="self-start"
+          />
+        )}
+        {entry.isMissedLogLikely && <MissedLogButton entry={entry} />}
+      </View>
+      <OverflowMenu
+        itemName={datesText}
+        items={[createEditItem(openPeriodForm), createDeleteItem(confirmAndDelete)]}
+      />
+    </View>
+  );
+}

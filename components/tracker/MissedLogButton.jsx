@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { addDaysToDate } from '@/lib/dates';
+
+/** Opens the period form with its calendar at the middle of the history `entry`'s cycle. */
+export function MissedLogButton({ entry }) {
+  const initialDate = addDaysToDate(entry.period.startDate, Math.round(entry.cycleLengthDays / 2));
+  return (
+    <Touchable
+      onPress={() => router.navigate({ pathname: '/forms/period', params: { initialDate } })}
+      className="justify-center self-start"
+    >
+      <Text weight="semibold" color="primary">
+        Missed logging one? Add it
+      </Text>
+    </Touchable>
+  );
+}

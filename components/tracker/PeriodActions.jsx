@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+
+import { EndPeriodButton } from '@/components/tracker/EndPeriodButton';
+import { Button } from '@/components/ui/Button';
+import { showToast } from '@/components/ui/toast';
+import { useDeletePeriod } from '@/hooks/tracker/usePeriods';
+import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { getOpenPeriod } from '@/lib/tracker/periods';
+
+export function PeriodActions({ periods, today }) {
+  const submitPeriod = useSubmitPeriod(periods);
+  const [undoStart] = useAsyncAction(useDeletePeriod());
+
+  const [startPeriod] = useAsyncAction(async () => {
+    const id = await submitPeriod({ startDate: today, endDate: null });
+    if (id) {
+      showToast('Period started', { label: 'Undo', onPress: () => undoStart(id) });
+    }
+  });
+
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      {getOpenPeriod(periods) ? (
+        <EndPeriodButton
+          periods={periods}
+          today={today}
+          label="Period ended"
+          icon={Check}
+          className="grow-[4]"
+        />
+      ) : (
+        <Button
+          label="Period started today"
+          icon={Plus}
+          onPress={startPeriod}
+          className="max-w-full grow-[4]"
+        />
+      )}
+      <Button
+        variant="secondary"
+        label="Started on…"
+        onPress={() => router.navigate({ pathname: '/forms/period', params: { startDate: today } })}
+        className="grow"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+
+import { openDatabase } from '@/db/openDatabase';
+import { deletePeriod, listPeriods, savePeriod } from '@/db/repositories/periods';
+import { addDaysToDate } from '@/lib/dates';
+import { createFakeSqlite } from '@/test/fakes/createFakeSqlite';
+
+// States the overlap rule in SQL, independently of lib/tracker/periods.js.
+const OVERLAP_QUERY = `
+  SELECT earlier.startDate, later.startDate AS laterStartDate
+  FROM periods AS earlier JOIN periods AS later ON earlier.startDate < later.startDate
+  WHERE later.startDate <= coalesce(
+    earlier.endDate,
+    max(date(earlier.startDate, '+9 days'), coalesce(earlier.lastConfirmedDate, ''))
+  )`;
+
+const optionalOffsetArbitrary = fc.option(fc.nat(16), { freq: 2 });
+
+const datesArbitrary = fc
+  .tuple(fc.nat(70), optionalOffsetArbitrary, optionalOffsetArbitrary)
+  .map(([startOffset, ...offsets]) => {
+    const startDate = addDaysToDate('2026-03-01', startOffset);
+    const [endDate, lastConfirmedDate] = offsets.map((offset) =>
+      offset === null ? null : addDaysToDate(startDate, offset),
+    );
+    return { startDate, endDate, lastConfirmedDate };
+  });
+
+const operationArbitrary = fc.record({
+  kind: fc.constantFrom('add', 'add', 'edit', 'delete'),
+  targetIndex: fc.nat(),
+  dates: datesArbitrary,
+});
+
+async function applyOperation(sql, { kind, targetIndex, dates }) {
+  const periods = await listPeriods(sql);
+  if (kind === 'add' || periods.length === 0) {
+    return savePeriod(sql, dates);
+  }
+  const { id } = periods[targetIndex % periods.length];
+  return kind === 'edit' ? savePeriod(sql, { id, ...dates }) : deletePeriod(sql, id);
+}
+
+function ignoreOverlapError(error) {
+  if (!(error instanceof RangeError)) {
+    throw error;
+  }
+}
+
+async function collectOverlaps(operations) {
+  const sqlite = await createFakeSqlite();
+  const database = await openDatabase(sqlite);
+  const overlaps = [];
+  for (const operation of operations) {
+    await database
+      .runTransaction((sql) => applyOperation(sql, operation))
+      .catch(ignoreOverlapError);
+    overlaps.push(...sqlite.selectRows(OVERLAP_QUERY));
+  }
+  return overlaps;
+}
+
+it('stores no overlapping periods after any sequence of adds, edits and deletes', async () => {
+  const property = fc.asyncProperty(
+    fc.array(operationArbitrary, { maxLength: 30, size: 'max' }),
+    async (operations) => {
+      expect(await collectOverlaps(operations)).toEqual([]);
+    },
+  );
+
+  await fc.assert(property, { seed: 20260301, numRuns: 60 });
+});

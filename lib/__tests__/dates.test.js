@@ -1,0 +1,56 @@
+import {
+  getLocalDate,
+  getMillisecondsUntilMidnight,
+  getMonthRange,
+  isValidDate,
+} from '@/lib/dates';
+import { formatDateRange } from '@/lib/format';
+import { setTimeZone } from '@/test/timeZones';
+
+describe('getLocalDate', () => {
+  it.each([
+    ['America/Los_Angeles', '2026-05-26T06:30:00Z', '2026-05-25'],
+    ['Europe/London', '2026-05-25T23:30:00Z', '2026-05-26'],
+    ['Pacific/Auckland', '2026-05-25T12:30:00Z', '2026-05-26'],
+  ])('in %s maps %s to %s', (timeZone, timestamp, expectedDate) => {
+    setTimeZone(timeZone);
+
+    expect(getLocalDate(new Date(timestamp))).toBe(expectedDate);
+  });
+});
+
+describe('isValidDate', () => {
+  it('accepts a leap day', () => {
+    expect(isValidDate('2028-02-29')).toBe(true);
+  });
+
+  it.each(['2027-02-29', '2027-03', '20', '2027-03-01T00:00', null, 20270301])(
+    'rejects %p',
+    (value) => {
+      expect(isValidDate(value)).toBe(false);
+    },
+  );
+});
+
+describe('getMonthRange', () => {
+  it('ends February of a leap year on day 29', () => {
+    expect(getMonthRange('2028-02')).toEqual({ startDate: '2028-02-01', endDate: '2028-02-29' });
+  });
+});
+
+describe('getMillisecondsUntilMidnight', () => {
+  it('returns 23 hours at the start of the day on which London enters summer time', () => {
+    expect(getMillisecondsUntilMidnight(Date.parse('2026-03-29T00:00:00Z'))).toBe(82_800_000);
+  });
+});
+
+describe('formatDateRange', () => {
+  it.each([
+    ['2026-03-01', '2026-03-01', '1 Mar'],
+    ['2026-03-01', '2026-03-05', '1 – 5 Mar'],
+    ['2026-03-26', '2026-04-01', '26 Mar – 1 Apr'],
+    ['2025-03-01', '2025-03-05', '1 – 5 Mar 2025'],
+  ])('formats %s to %s in 2026 as "%s"', (startDate, endDate, expectedText) => {
+    expect(formatDateRange({ startDate, endDate }, '2026-06-01')).toBe(expectedText);
+  });
+});
