@@ -9,6 +9,11 @@ function selectRows(engine, source, parameters) {
   );
 }
 
+// SAVEPOINT makes the ROLLBACK valid whether or not a transaction is open.
+function resetConnection(engine) {
+  engine.exec('SAVEPOINT closing; ROLLBACK; PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF');
+}
+
 /**
  * The sqlite adapter over real SQLite (sql.js). Its file, initially `fileBytes`, outlives each
  * connection. Like a process exit, closing a connection resets its PRAGMAs and rolls back.
@@ -25,17 +30,12 @@ export async function createFakeSqlite(fileBytes) {
     return selectRows(engine, source, parameters);
   }
 
-  // sql.js exports by closing and reopening its connection.
-  function getFileBytes() {
-    return engine.export();
-  }
-
   return {
     openConnection: async () => ({
       execAsync: executeSql,
       runAsync: executeSql,
       getAllAsync: executeSql,
-      closeAsync: async () => void getFileBytes(),
+      closeAsync: async () => resetConnection(engine),
     }),
     /** Makes every statement that matches `pattern` reject. `null` ends the failures. */
     failStatements(pattern) {
@@ -43,6 +43,7 @@ export async function createFakeSqlite(fileBytes) {
     },
     /** Runs SQL outside the app. Booleans are 0 or 1, and arrays are JSON text. */
     selectRows: (source, parameters) => selectRows(engine, source, parameters),
-    getFileBytes,
+    /** Returns every page of the file, free pages included. */
+    getFileBytes: () => engine.export(),
   };
 }

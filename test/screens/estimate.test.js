@@ -117,10 +117,16 @@ describe('cycle history', () => {
 });
 
 describe('health advisory', () => {
+  it('is conditional on day 8 of an open period', async () => {
+    await renderTracker({ today: '2026-03-08', periods: buildPeriods(['2026-03-01']) });
+
+    expect(screen.getByText(/^If you are still bleeding/)).toBeOnTheScreen();
+  });
+
   it('opens its checker answer', async () => {
     await renderTracker({ today: '2026-03-08', periods: buildPeriods(['2026-03-01']) });
 
-    await pressButton(/If you are still bleeding/);
+    await pressButton('See what to do');
 
     expect(screen.getByText('See a nurse or doctor')).toBeOnTheScreen();
   });
