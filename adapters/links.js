@@ -5,7 +5,10 @@ import { Platform } from 'react-native';
 // By default, netinfo polls a Google URL on iOS. This must run before any other netinfo call.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Opens `url` in the in-app browser. Resolves to 'opened' or 'offline'. */
+/**
+ * Opens `url` in the in-app browser. Resolves to 'opened' (on iOS, once the browser closes), or to
+ * 'offline' if the device is disconnected or the browser fails to open.
+ */
 export async function openLink(url, { skipConnectivityCheck = false } = {}) {
   try {
     if (!skipConnectivityCheck && (await NetInfo.refresh()).isConnected === false) {

@@ -25,7 +25,7 @@ export default function SupportLinksRoute() {
     <Screen title="Support links">
       <ScrollBody>
         <Section title="If a child is in danger or very ill">
-          <EmergencyBox advice="Don’t wait for a helpline. Alcove can’t call for you." />
+          <EmergencyBox advice="Call now. Don’t wait for a helpline." />
         </Section>
         <CountrySetting />
         <ServiceSection title="For parents and carers" services={listCarerServices(country)} />

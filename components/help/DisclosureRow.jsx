@@ -24,7 +24,7 @@ export function DisclosureRow({
         onPress={() => setIsExpanded(!isExpanded)}
         className="min-h-14 flex-row items-center gap-3 px-4 py-2"
       >
-        {icon && <IconTile icon={icon} hue={hue} />}
+        <IconTile icon={icon} hue={hue} />
         <RowLabel title={title} />
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="muted-foreground" size={18} />
       </Touchable>

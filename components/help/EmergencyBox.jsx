@@ -13,8 +13,13 @@ const DEFAULT_ADVICE = 'Tell an adult you trust too, if one is near. Alcove canâ
 // The country is always shown: 111 is for emergencies in New Zealand, but not in Britain.
 function EmergencyNumber({ country }) {
   return (
-    <View accessible className="gap-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="gap-1">
+      <View
+        accessible
+        role="group"
+        aria-label={`Call ${country.emergencyNumber} in ${country.name}`}
+        className="flex-row flex-wrap items-center justify-between gap-x-3"
+      >
         <Text variant="display" color={TEXT_COLOR} className="shrink">
           Call {country.emergencyNumber}
         </Text>
@@ -26,7 +31,7 @@ function EmergencyNumber({ country }) {
         </View>
       </View>
       {country.emergencyNote && (
-        <Text variant="reading" weight="semibold" color={TEXT_COLOR}>
+        <Text weight="semibold" color={TEXT_COLOR}>
           {country.emergencyNote}
         </Text>
       )}

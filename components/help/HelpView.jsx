@@ -10,7 +10,7 @@ import { HelplineList } from '@/components/help/HelplineList';
 import { HelpTopics } from '@/components/help/HelpTopics';
 import { InlineOverlay } from '@/components/help/InlineOverlay';
 import { ServiceList } from '@/components/help/ServiceList';
-import { TeacherCardSheet } from '@/components/help/TeacherCardSheet';
+import { TeacherCard } from '@/components/help/TeacherCard';
 import { BackButton } from '@/components/navigation/BackButton';
 import { Screen } from '@/components/navigation/Screen';
 import { Card } from '@/components/ui/Card';
@@ -39,19 +39,19 @@ function SecondaryServices({ country, hasLinks }) {
 /** The Get help screen. `countryCode` overrides the help country unless it is `null`. */
 export function HelpView({ countryCode, onCountryChange, hasLinks, onBack }) {
   const country = useHelpCountry(countryCode);
-  const [openSheetName, setOpenSheetName] = useState(null);
-  const closeSheet = () => setOpenSheetName(null);
+  const [overlayName, setOverlayName] = useState(null);
+  const closeOverlay = () => setOverlayName(null);
 
   return (
     <View className="flex-1">
-      <View aria-hidden={openSheetName !== null} collapsable={false} className="flex-1">
+      <View aria-hidden={overlayName !== null} collapsable={false} className="flex-1">
         <Screen title="Get help" headerLeft={<BackButton onPress={onBack} />}>
           <ScrollBody>
             <Section title="In danger, badly hurt or very ill?">
               <EmergencyBox countryCode={country.code} />
             </Section>
-            <CountryRow country={country} onPress={() => setOpenSheetName('country')} />
-            <HelpTopics onShowTeacherCard={() => setOpenSheetName('teacherCard')} />
+            <CountryRow country={country} onPress={() => setOverlayName('country')} />
+            <HelpTopics onShowTeacherCard={() => setOverlayName('teacherCard')} />
             <HelplineList countryCode={country.code} hasLinks={hasLinks} />
             {country.services.length > 0 && (
               <SecondaryServices country={country} hasLinks={hasLinks} />
@@ -60,15 +60,15 @@ export function HelpView({ countryCode, onCountryChange, hasLinks, onBack }) {
           </ScrollBody>
         </Screen>
       </View>
-      {openSheetName === 'country' && (
+      {overlayName === 'country' && (
         <CountrySheet
           selectedCode={country.code}
           onSelect={onCountryChange}
-          onClose={closeSheet}
+          onClose={closeOverlay}
           container={InlineOverlay}
         />
       )}
-      {openSheetName === 'teacherCard' && <TeacherCardSheet onClose={closeSheet} />}
+      {overlayName === 'teacherCard' && <TeacherCard onClose={closeOverlay} />}
     </View>
   );
 }

@@ -7,7 +7,10 @@ import { listPrimaryServices } from '@/lib/support';
 export function HelplineList({ countryCode, hasLinks }) {
   const country = useHelpCountry(countryCode);
   return (
-    <Section title="Talk to someone now" caption={country.name}>
+    <Section
+      title="Talk to someone now"
+      caption={country.services.length > 0 ? country.name : 'Worldwide'}
+    >
       <ServiceList services={listPrimaryServices(country)} hasLinks={hasLinks} />
     </Section>
   );

@@ -33,7 +33,7 @@ function WebsiteAddress({ service }) {
 
 function ServiceRow({ service, hasLinks }) {
   const Website = hasLinks ? WebsiteLink : WebsiteAddress;
-  const hasLimitedHours = !service.isAlwaysOpen && service.contacts.length > 0;
+  const hasUnknownHours = !service.isAlwaysOpen && service.contacts.length > 0;
   return (
     <View className="gap-1 p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
@@ -41,7 +41,7 @@ function ServiceRow({ service, hasLinks }) {
           {service.name}
         </Text>
         {service.isAlwaysOpen && <Badge hue="green" icon={Clock} label="Day and night" />}
-        {hasLimitedHours && <Badge hue="amber" icon={Clock} label="Hours may vary" />}
+        {hasUnknownHours && <Badge hue="amber" icon={Clock} label="Hours may vary" />}
       </View>
       {service.contacts.map((contact) => (
         <Text key={contact} variant="heading">

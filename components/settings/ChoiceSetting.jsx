@@ -17,8 +17,8 @@ function OptionTile({ option, isSelected, onPress }) {
       aria-checked={isSelected}
       onPress={onPress}
       className={mergeClassNames(
-        'grow items-center justify-center gap-1 rounded-xl px-1 py-2.5',
-        isCompactLayout ? 'min-w-[40%]' : 'basis-0',
+        'grow items-center justify-center gap-1 rounded-xl py-2.5',
+        isCompactLayout ? 'px-1.5' : 'basis-0',
         isSelected ? 'bg-primary' : 'bg-background',
       )}
     >

@@ -6,8 +6,8 @@ import { useHelpCountry } from '@/hooks/help/useHelpCountry';
 import { useSetting } from '@/hooks/settings/useSetting';
 
 export function CountrySetting() {
-  const [countryCode, saveCountryCode] = useSetting('helpCountry');
-  const country = useHelpCountry(countryCode);
+  const [, saveCountryCode] = useSetting('helpCountry');
+  const country = useHelpCountry();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (

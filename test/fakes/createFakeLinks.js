@@ -1,10 +1,12 @@
-/** `openLink` resolves to 'opened' and records the URL, or to 'offline' while `isOnline` is false. */
+/** `openLink` records the URL, or resolves to 'offline' while `isOnline` or `hasBrowser` is false. */
 export function createFakeLinks() {
   const links = {
     isOnline: true,
+    hasBrowser: true,
     openedUrls: [],
     async openLink(url, { skipConnectivityCheck = false } = {}) {
-      if (!links.isOnline && !skipConnectivityCheck) {
+      const isConnected = links.isOnline || skipConnectivityCheck;
+      if (!isConnected || !links.hasBrowser) {
         return 'offline';
       }
       links.openedUrls.push(url);

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { Screen } from '@/components/navigation/Screen';
+import { Card } from '@/components/ui/Card';
+import { CloseButton } from '@/components/ui/CloseButton';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Text } from '@/components/ui/Text';
+import help from '@/content/help.json';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+
+/** Covers its parent completely, so that the teacher sees only this message. */
+export function TeacherCard({ onClose }) {
+  const isCompactLayout = useIsCompactLayout();
+  useHardwareBack(onClose);
+
+  return (
+    <View className="absolute inset-0">
+      <Screen title="Please read this" headerLeft={<CloseButton onPress={onClose} />}>
+        <ScrollBody>
+          <Card hue="blue" className="grow justify-center p-6">
+            <Text variant={isCompactLayout ? 'title' : 'display'} className="text-center">
+              {help.schoolHelp.teacherCard}
+            </Text>
+          </Card>
+        </ScrollBody>
+      </Screen>
+    </View>
+  );
+}
