@@ -19,3 +19,11 @@ export const GUIDE_HUES = {
   'personal-boundaries': 'green',
   'online-safety': 'blue',
 };
+
+/** Keyed by the `group` of a guide. */
+export const GUIDE_GROUP_LABELS = {
+  body: 'Your body',
+  periods: 'Periods',
+  'self-care': 'Looking after you',
+  mind: 'Mind and life',
+};

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
 import { CoverPanel } from '@/components/learn/CoverPanel';
+import { openGuide } from '@/components/learn/openGuide';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,7 +14,7 @@ export function GuideRow({ guideId, caption }) {
   const isCompact = useIsCompactLayout();
   return (
     <Touchable
-      onPress={() => router.navigate(`/guides/${guideId}`)}
+      onPress={() => openGuide(guideId)}
       className="flex-row overflow-hidden rounded-card bg-card"
     >
       <CoverPanel guideId={guideId} coverHeight={70} className={isCompact ? 'w-20' : 'w-28'} />

@@ -8,6 +8,11 @@ export function useReadGuideIds() {
   return useDatabaseQuery([...GUIDE_PROGRESS_KEY, 'readIds'], repository.listReadGuideIds);
 }
 
+/** Returns `undefined` until the progress has loaded. */
+export function useIsGuideRead(guideId) {
+  return useReadGuideIds().data?.includes(guideId);
+}
+
 export function useSetGuideRead() {
   return useDatabaseMutation(GUIDE_PROGRESS_KEY, repository.setGuideRead);
 }

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { View } from 'react-native';
+
+import { RelatedQuestions } from '@/components/guides/RelatedQuestions';
+import { SourceList } from '@/components/learn/SourceList';
+import { CheckIndicator } from '@/components/ui/CheckIndicator';
+import { Footnote } from '@/components/ui/Footnote';
+import { Heading } from '@/components/ui/Heading';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { RowLabel } from '@/components/ui/RowLabel';
+import { Touchable } from '@/components/ui/Touchable';
+import { EDUCATION_NOTICE } from '@/constants/notices';
+import { useIsGuideRead } from '@/hooks/learn/useGuideProgress';
+
+function ReadCheckbox({ guideId, onChange }) {
+  const isRead = useIsGuideRead(guideId) ?? false;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isRead}
+      onPress={() => onChange(!isRead)}
+      className="min-h-[60px] flex-row items-center gap-4 rounded-card bg-card px-5 py-2.5"
+    >
+      <CheckIndicator isChecked={isRead} />
+      <RowLabel title="I’ve read this guide" />
+    </Touchable>
+  );
+}
+
+export function GuideFooter({ guide, onReadChange, onLayout }) {
+  return (
+    <View onLayout={onLayout} className="gap-2.5">
+      <Heading variant="heading" className="pt-4">
+        You’ve reached the end
+      </Heading>
+      <ReadCheckbox guideId={guide.id} onChange={onReadChange} />
+      <MenuRow
+        icon={Lightbulb}
+        hue="amber"
+        title="Try the quiz"
+        subtitle="10 questions on this guide"
+        onPress={() => router.navigate(`/quiz?guideId=${guide.id}`)}
+      />
+      <RelatedQuestions guideId={guide.id} />
+      <SourceList sourceIds={guide.sourceIds} />
+      <Footnote>{EDUCATION_NOTICE}</Footnote>
+    </View>
+  );
+}

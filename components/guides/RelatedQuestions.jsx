@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { CheckerRow } from '@/components/checker/CheckerRow';
+import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Heading';
+import { CHECKER_ITEMS } from '@/content/checker';
+import { formatCount } from '@/lib/format';
+
+const COLLAPSED_ITEM_COUNT = 3;
+
+export function RelatedQuestions({ guideId }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const items = CHECKER_ITEMS.filter((item) => item.guideId === guideId);
+  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
+  const hiddenCount = items.length - visibleItems.length;
+
+  return (
+    <>
+      <Heading variant="heading" className="pt-4">
+        Is it normal?
+      </Heading>
+      {visibleItems.map((item) => (
+        <CheckerRow key={item.id} item={item} />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="link"
+          label={`Show ${formatCount(hiddenCount, 'more question')}`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,168 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { render, renderAsync, screen } from '@testing-library/react-native';
+
+import { GuideCover } from '@/components/illustrations/covers/GuideCover';
+import { Diagram } from '@/components/illustrations/diagrams/Diagram';
+import { CONTENT_SCHEMAS } from '@/content/__tests__/contentSchemas';
+import affirmations from '@/content/affirmations.json';
+import carerArticles from '@/content/carerArticles.json';
+import { CHECKER_ITEMS } from '@/content/checker';
+import conversationStarters from '@/content/conversationStarters.json';
+import diagrams from '@/content/diagrams.json';
+import glossary from '@/content/glossary.json';
+import { GUIDES } from '@/content/guides';
+import myths from '@/content/myths.json';
+import { QUIZ_QUESTIONS } from '@/content/quiz';
+import sources from '@/content/sources.json';
+import studyTips from '@/content/studyTips.json';
+import support from '@/content/support.json';
+import { AppThemeProvider } from '@/context/AppThemeProvider';
+import { getGuideTexts } from '@/lib/learn/guideText';
+
+const CONTENT_DIRECTORY = path.join(__dirname, '..');
+const FILE_PATHS = fs
+  .readdirSync(CONTENT_DIRECTORY, { recursive: true })
+  .filter((filePath) => filePath.endsWith('.json'));
+
+const COLLECTIONS = {
+  affirmations,
+  carerArticles,
+  checker: CHECKER_ITEMS,
+  conversationStarters,
+  diagrams,
+  glossary,
+  guides: GUIDES,
+  myths,
+  quiz: QUIZ_QUESTIONS,
+  sources,
+  studyTips,
+  support: [...support.countries.flatMap((country) => country.services), ...support.international],
+};
+
+function loadContentFile(filePath) {
+  return require(path.join(CONTENT_DIRECTORY, filePath));
+}
+
+function getIds(items) {
+  return items.map((item) => item.id);
+}
+
+function findDuplicates(values) {
+  return values.filter((value, index) => values.indexOf(value) !== index);
+}
+
+describe('files', () => {
+  it.each(FILE_PATHS)('%s matches its schema', (filePath) => {
+    const [entryName] = filePath.split(path.sep);
+
+    const { error } = CONTENT_SCHEMAS[entryName].safeParse(loadContentFile(filePath));
+
+    expect(error).toBeUndefined();
+  });
+
+  it.each(['checker', 'guides', 'quiz'])('%s/index.js exports every file beside it', (name) => {
+    const items = FILE_PATHS.filter((filePath) => path.dirname(filePath) === name).flatMap(
+      loadContentFile,
+    );
+
+    expect(getIds(COLLECTIONS[name]).sort()).toEqual(getIds(items).sort());
+  });
+
+  it('lists the glossary in alphabetical order', () => {
+    const terms = glossary.map((entry) => entry.term.toLowerCase());
+
+    expect(terms).toEqual([...terms].sort());
+  });
+
+  it('lists the guides of each group together', () => {
+    const groupStarts = GUIDES.filter((guide, index) => guide.group !== GUIDES[index - 1]?.group);
+
+    expect(groupStarts.map((guide) => guide.group)).toEqual([
+      'body',
+      'periods',
+      'self-care',
+      'mind',
+    ]);
+  });
+});
+
+describe('counts', () => {
+  it.each([
+    ['affirmations', 60],
+    ['carerArticles', 10],
+    ['checker', 120],
+    ['conversationStarters', 30],
+    ['diagrams', 6],
+    ['glossary', 120],
+    ['guides', 18],
+    ['myths', 50],
+    ['studyTips', 20],
+  ])('%s has at least %i items', (name, minimumCount) => {
+    expect(COLLECTIONS[name].length).toBeGreaterThanOrEqual(minimumCount);
+  });
+
+  it.each(getIds(GUIDES))('guide %s has at least 10 quiz questions', (guideId) => {
+    const questions = QUIZ_QUESTIONS.filter((question) => question.guideId === guideId);
+
+    expect(questions.length).toBeGreaterThanOrEqual(10);
+  });
+
+  it.each(getIds(GUIDES))('guide %s has a related checker question', (guideId) => {
+    expect(CHECKER_ITEMS.map((item) => item.guideId)).toContain(guideId);
+  });
+});
+
+describe('uniqueness', () => {
+  it.each(Object.keys(COLLECTIONS))('%s has unique ids', (name) => {
+    expect(findDuplicates(getIds(COLLECTIONS[name]))).toEqual([]);
+  });
+
+  it.each(GUIDES)('guide $id repeats no heading or text', (guide) => {
+    const headings = guide.sections.map((section) => section.heading);
+
+    expect(findDuplicates([...headings, ...getGuideTexts(guide)])).toEqual([]);
+  });
+
+  it('repeats no option within a quiz question', () => {
+    expect(QUIZ_QUESTIONS.flatMap((question) => findDuplicates(question.options))).toEqual([]);
+  });
+
+  it('assigns each glossary spelling to one entry', () => {
+    const spellings = glossary.flatMap(({ term, aliases = [] }) => [term, ...aliases]);
+
+    expect(findDuplicates(spellings.map((spelling) => spelling.toLowerCase()))).toEqual([]);
+  });
+});
+
+describe('references', () => {
+  it.each(['checker', 'glossary', 'myths', 'quiz'])('every guideId in %s resolves', (name) => {
+    const guideIds = COLLECTIONS[name].map((item) => item.guideId);
+
+    expect(getIds(GUIDES)).toEqual(expect.arrayContaining(guideIds));
+  });
+
+  it('cites exactly the sources in sources.json', () => {
+    const citedIds = [...GUIDES, ...carerArticles].flatMap((article) => article.sourceIds);
+
+    expect(new Set(citedIds)).toEqual(new Set(getIds(sources)));
+  });
+
+  it('uses exactly the diagrams in diagrams.json', () => {
+    const sections = GUIDES.flatMap((guide) => guide.sections);
+    const usedIds = sections.map((section) => section.diagramId).filter(Boolean);
+
+    expect(new Set(usedIds)).toEqual(new Set(getIds(diagrams)));
+  });
+
+  it.each(getIds(GUIDES))('guide %s has a cover', (guideId) => {
+    expect(() => render(<GuideCover guideId={guideId} height={100} />)).not.toThrow();
+  });
+
+  it.each(diagrams)('diagram $id renders as one labelled image', async (diagram) => {
+    await renderAsync(<Diagram diagramId={diagram.id} />, { wrapper: AppThemeProvider });
+
+    expect(screen.getByRole('img')).toHaveAccessibleName(diagram.textAlternative);
+  });
+});

@@ -1,0 +1,27 @@
+import { CHECKER_ITEMS, findCheckerItem } from '@/content/checker';
+import triageCases from '@/test/fixtures/triageCases.json';
+
+const SAME_DAY_CASES = triageCases.filter((triageCase) => triageCase.isSameDay);
+
+describe('checker next steps', () => {
+  it.each(triageCases)('is $nextStep for: $situation', ({ checkerId, nextStep }) => {
+    expect(findCheckerItem(checkerId).nextStep).toBe(nextStep);
+  });
+
+  it.each(SAME_DAY_CASES)('says today for: $situation', ({ checkerId }) => {
+    expect(findCheckerItem(checkerId).timeframe).toBe('Today');
+  });
+
+  it.each(['fine', 'keep_an_eye', 'talk_adult', 'see_professional', 'emergency'])(
+    'has an answer at level %s',
+    (nextStep) => {
+      expect(CHECKER_ITEMS.map((item) => item.nextStep)).toContain(nextStep);
+    },
+  );
+
+  it('is fine for at least a third of the answers', () => {
+    const fineItems = CHECKER_ITEMS.filter((item) => item.nextStep === 'fine');
+
+    expect(fineItems.length / CHECKER_ITEMS.length).toBeGreaterThanOrEqual(1 / 3);
+  });
+});
