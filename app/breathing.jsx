@@ -1,0 +1,45 @@
+import { LinearGradient } from 'expo-linear-gradient';
+
+import { BreathingCircle } from '@/components/breathing/BreathingCircle';
+import { SessionControls } from '@/components/breathing/SessionControls';
+import { SessionSetup } from '@/components/breathing/SessionSetup';
+import { SessionSummary } from '@/components/breathing/SessionSummary';
+import { Screen } from '@/components/navigation/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useBreathingSession } from '@/hooks/breathing/useBreathingSession';
+import { useThemeColors } from '@/hooks/useThemeColors';
+
+export default function BreathingRoute() {
+  const colors = useThemeColors();
+  const { session, onCycleCountChange, onStart, onPause, onReset } = useBreathingSession();
+  const { status, cycleCount } = session;
+
+  return (
+    <Screen title="Breathing">
+      <LinearGradient
+        colors={[colors.background, colors['teal-surface'], colors['blue-surface']]}
+        style={{ flex: 1 }}
+      >
+        <ScrollBody alwaysBounceVertical={false}>
+          <BreathingCircle session={session} />
+          {status === 'idle' && (
+            <SessionSetup
+              cycleCount={cycleCount}
+              onCycleCountChange={onCycleCountChange}
+              onStart={onStart}
+            />
+          )}
+          {(status === 'running' || status === 'paused') && (
+            <SessionControls
+              session={session}
+              onPause={onPause}
+              onResume={onStart}
+              onStop={onReset}
+            />
+          )}
+          {status === 'finished' && <SessionSummary cycleCount={cycleCount} onRestart={onReset} />}
+        </ScrollBody>
+      </LinearGradient>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+
+import { Heading } from '@/components/ui/Heading';
+import { Text } from '@/components/ui/Text';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+
+/** The text below the circle. It grows, which keeps the controls at the bottom of the screen. */
+export function SessionMessage({ title, description }) {
+  const isCompact = useIsCompactLayout();
+  return (
+    <View className="grow gap-1">
+      <Heading variant={isCompact ? 'heading' : 'display'} className="text-center">
+        {title}
+      </Heading>
+      <Text
+        variant={isCompact ? 'caption' : 'reading'}
+        color="muted-foreground"
+        className="text-center"
+      >
+        {description}
+      </Text>
+    </View>
+  );
+}
