@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+
+import { BreathingMenuRow } from '@/components/breathing/BreathingMenuRow';
+import { AffirmationCarousel } from '@/components/feelings/AffirmationCarousel';
+import { CheckInButtons } from '@/components/feelings/CheckInButtons';
+import { LowMoodAdvisory } from '@/components/feelings/LowMoodAdvisory';
+import { MoodPromptCard } from '@/components/feelings/MoodPromptCard';
+import { RecentMoodsCard } from '@/components/feelings/RecentMoodsCard';
+import { Screen } from '@/components/navigation/Screen';
+import { Footnote } from '@/components/ui/Footnote';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { VISIBILITY_NOTICE } from '@/constants/notices';
+import { useRecentDailyMoods } from '@/hooks/feelings/useCheckIns';
+import { useFavouriteIds } from '@/hooks/feelings/useFavouriteAffirmations';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { listAffirmationsFromDate } from '@/lib/affirmations';
+import { hasPersistentLowMood } from '@/lib/moods';
+
+export default function FeelingsRoute() {
+  const today = useCurrentDate();
+  const dailyMoodsQuery = useRecentDailyMoods(today);
+  const favouriteIdsQuery = useFavouriteIds();
+
+  return (
+    <Screen title="Feelings">
+      <ScrollBody>
+        <MoodPromptCard>
+          <CheckInButtons />
+        </MoodPromptCard>
+        <QueryBoundary queries={[dailyMoodsQuery, favouriteIdsQuery]}>
+          {(dailyMoods, favouriteIds) => (
+            <>
+              {hasPersistentLowMood(dailyMoods) && <LowMoodAdvisory />}
+              <RecentMoodsCard dailyMoods={dailyMoods} today={today} />
+              <AffirmationCarousel
+                affirmations={listAffirmationsFromDate(today)}
+                favouriteIds={favouriteIds}
+              />
+            </>
+          )}
+        </QueryBoundary>
+        <BreathingMenuRow />
+        <MenuRow
+          icon={LifeBuoy}
+          hue="orange"
+          title="I need to talk to someone"
+          onPress={() => router.navigate('/help')}
+        />
+        <Footnote>{VISIBILITY_NOTICE}</Footnote>
+      </ScrollBody>
+    </Screen>
+  );
+}

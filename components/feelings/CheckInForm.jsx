@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { MoodField } from '@/components/feelings/MoodField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { MultipleChoiceField } from '@/components/form/MultipleChoiceField';
+import { TextField } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Footnote } from '@/components/ui/Footnote';
+import { Text } from '@/components/ui/Text';
+import {
+  EMOTION_TAG_LABELS,
+  MAX_CHECK_IN_NOTE_LENGTH,
+  MIN_MOOD,
+  TOPIC_TAG_LABELS,
+} from '@/constants/feelings';
+import { VISIBILITY_NOTICE } from '@/constants/notices';
+import { useAddCheckIn } from '@/hooks/feelings/useCheckIns';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { moodCheckInSchema } from '@/schemas/moodCheckIn';
+
+function HelpCallout() {
+  return (
+    <Callout hue="orange" icon={LifeBuoy} title="That sounds really hard">
+      <Text>You don’t have to deal with it alone. There are people who will listen.</Text>
+      <Button
+        variant="inset"
+        label="Get help"
+        className="mt-1"
+        onPress={() => router.navigate('/help')}
+      />
+    </Callout>
+  );
+}
+
+/** Adds a check-in. With an `initialMood` of `null`, no mood is selected. */
+export function CheckInForm({ initialMood }) {
+  const addCheckIn = useAddCheckIn();
+  const form = useSchemaForm(moodCheckInSchema, { mood: initialMood, tags: [], note: '' });
+  const mood = useWatch({ control: form.control, name: 'mood' });
+
+  return (
+    <FormScreen title="Check in" form={form} onSubmit={addCheckIn} successMessage="Check-in saved">
+      <View className="gap-2.5">
+        <MoodField name="mood" />
+        {mood === MIN_MOOD && <HelpCallout />}
+      </View>
+      <MultipleChoiceField
+        name="tags"
+        label="Which words fit? (optional)"
+        labels={EMOTION_TAG_LABELS}
+      />
+      <MultipleChoiceField
+        name="tags"
+        label="What’s it about? (optional)"
+        labels={TOPIC_TAG_LABELS}
+      />
+      <TextField
+        name="note"
+        label="Note (optional)"
+        placeholder="What’s on your mind?"
+        maxLength={MAX_CHECK_IN_NOTE_LENGTH}
+        multiline
+      />
+      <Footnote>{VISIBILITY_NOTICE}</Footnote>
+    </FormScreen>
+  );
+}
