@@ -1,32 +1,36 @@
-import MiniSearch from 'minisearch';
+import { buildSearchIndex } from '@/lib/search/buildSearchIndex';
+import { listDocuments } from '@/lib/search/documents';
+import { parseQuery } from '@/lib/search/parseQuery';
+import { rankDocuments } from '@/lib/search/rankDocuments';
 
-import { CHECKER_ITEMS } from '@/content/checker';
-import glossary from '@/content/glossary.json';
-import { GUIDES } from '@/content/guides';
-import myths from '@/content/myths.json';
+const MAX_RESULT_COUNT = 30;
 
-let searchIndex = null;
+let cachedIndex = null;
 
-function buildSearchIndex() {
-  const index = new MiniSearch({
-    fields: ['title', 'keywords'],
-    storeFields: ['result'],
-    searchOptions: { prefix: true, fuzzy: 0.2 },
-  });
-  const entries = [
-    ...GUIDES.map((guide) => ({ ...guide, type: 'guide' })),
-    ...CHECKER_ITEMS.map((item) => ({ ...item, type: 'checker', title: item.question })),
-    ...myths.map((myth) => ({ ...myth, type: 'myth', title: myth.myth })),
-    ...glossary.map((entry) => ({ ...entry, type: 'glossary', title: entry.term })),
-  ];
-  entries.forEach(({ type, id, title, keywords }) =>
-    index.add({ id: `${type}/${id}`, title, keywords, result: { type, id, title } }),
-  );
-  return index;
+function getSearchIndex() {
+  cachedIndex ??= buildSearchIndex(listDocuments());
+  return cachedIndex;
 }
 
-/** Returns `[{ type, id, title }]`, best first. */
+function searchDocuments(query, types) {
+  const searchIndex = getSearchIndex();
+  return rankDocuments(searchIndex, parseQuery(searchIndex, query), types)
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({ type, id, title }) => ({ type, id, title }));
+}
+
+/** Returns `[{ type, id, title }]`, best first. The first search builds the index. */
 export function searchContent(query) {
-  searchIndex ??= buildSearchIndex();
-  return searchIndex.search(query).map(({ result }) => result);
+  return searchDocuments(query, ['guide', 'checker', 'myth', 'glossary']);
+}
+
+/** Like `searchContent`, for checker items only. */
+export function searchChecker(query) {
+  return searchDocuments(query, ['checker']);
+}
+
+/** Returns false while `query` has only stop words and single letters, as in "why do I f". */
+export function hasSearchTerms(query) {
+  const { terms } = parseQuery(getSearchIndex(), query);
+  return [...terms].some((term) => term.length > 1);
 }

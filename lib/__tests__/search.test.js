@@ -1,0 +1,181 @@
+import fc from 'fast-check';
+
+import { CHECKER_ITEMS } from '@/content/checker';
+import { hasSearchTerms, searchChecker, searchContent } from '@/lib/search';
+import searchQueries from '@/test/fixtures/searchQueries.json';
+import triageCases from '@/test/fixtures/triageCases.json';
+
+const EMERGENCY_ITEMS = CHECKER_ITEMS.filter(({ nextStep }) => nextStep === 'emergency');
+const EMERGENCY_IDS = EMERGENCY_ITEMS.map(({ id }) => id);
+const TRIAGE_QUERY_CASES = triageCases
+  .filter(({ searchQuery }) => searchQuery)
+  .map(({ searchQuery, checkerId }) => [searchQuery, checkerId]);
+const CHILD_QUERY_CASES = Object.entries(searchQueries.queriesByCheckerId).flatMap(
+  ([checkerId, queries]) => queries.map((query) => [query, checkerId]),
+);
+
+function getIds(results) {
+  return results.map(({ id }) => id);
+}
+
+function getTopThreeIds(results) {
+  return getIds(results.slice(0, 3));
+}
+
+describe.each([
+  ['searchContent', searchContent],
+  ['searchChecker', searchChecker],
+])('%s ranking', (_, runSearch) => {
+  it.each(CHILD_QUERY_CASES)('ranks the answer to "%s" in the top three', (query, expectedId) => {
+    expect(getTopThreeIds(runSearch(query))).toContain(expectedId);
+  });
+
+  it.each(EMERGENCY_ITEMS)('finds $id by each keyword inside a sentence', ({ id, keywords }) => {
+    const missedQueries = keywords
+      .map((keyword) => `um so basically at school ${keyword} and i dont know what to do`)
+      .filter((query) => !getTopThreeIds(runSearch(query)).includes(id));
+
+    expect(missedQueries).toEqual([]);
+  });
+
+  it.each(['periods', 'boobs', 'tampon', 'blood', 'pain', 'friend', 'chest', 'food', 'tam'])(
+    'ranks no emergency in the top three for the topic word "%s"',
+    (query) => {
+      const topIds = getTopThreeIds(runSearch(query));
+
+      expect(topIds.filter((id) => EMERGENCY_IDS.includes(id))).toEqual([]);
+    },
+  );
+
+  it('ranks an emergency above a calm answer that matches more of the query', () => {
+    const [firstResult] = runSearch('i get dizzy when i stand up too fast on my period');
+
+    expect(firstResult.id).toBe('heavy-bleeding-and-faint');
+  });
+
+  it('ranks a more specific answer above the emergency that shares its keyword', () => {
+    const results = runSearch('scared of choking').slice(0, 2);
+
+    expect(getIds(results)).toEqual(['very-few-foods', 'swelling-or-trouble-breathing']);
+  });
+
+  it.each(['', '   ', '?!', '😢', 'zzzz'])('returns no result for "%s"', (query) => {
+    expect(runSearch(query)).toEqual([]);
+  });
+});
+
+describe('searchContent', () => {
+  it('returns only the type, id and title of a result', () => {
+    expect(searchContent('zits')[0]).toEqual({
+      type: 'guide',
+      id: 'skin',
+      title: 'Skin and spots',
+    });
+  });
+
+  it.each([
+    ['guide', 'growing taller', 'growth'],
+    ['checker', 'tampon stuck', 'tampon-or-cup-stuck'],
+    ['myth', 'everyone starts puberty at the same age', 'myth-puberty-basics-01'],
+    ['glossary', 'cervix', 'cervix'],
+  ])('finds content of type %s', (type, query, id) => {
+    expect(searchContent(query)).toContainEqual(expect.objectContaining({ type, id }));
+  });
+
+  it('finds a guide by a word that is only in its body', () => {
+    expect(getIds(searchContent('fingertips'))).toContain('skin');
+  });
+
+  it('accepts any string', () => {
+    fc.assert(
+      fc.property(fc.string({ maxLength: 200, size: 'max' }), (query) => {
+        expect(searchContent(query)).toBeInstanceOf(Array);
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('searchChecker', () => {
+  it('returns only checker items', () => {
+    const types = searchChecker('period').map(({ type }) => type);
+
+    expect(new Set(types)).toEqual(new Set(['checker']));
+  });
+
+  it.each(TRIAGE_QUERY_CASES)(
+    'ranks the triage case "%s" in the top three',
+    (query, expectedId) => {
+      expect(getTopThreeIds(searchChecker(query))).toContain(expectedId);
+    },
+  );
+
+  it.each([
+    ['boobs', 'small-breasts'],
+    ['wee', 'stinging-wee'],
+    ['pee', 'stinging-wee'],
+    ['spots', 'a-few-spots'],
+    ['zits', 'a-few-spots'],
+  ])('matches the informal word "%s"', (query, expectedId) => {
+    expect(getTopThreeIds(searchChecker(query))).toContain(expectedId);
+  });
+
+  it.each([
+    ['disch', 'clear-or-white-discharge'],
+    ['dandr', 'flaky-scalp'],
+    ['stretch ma', 'stretch-marks'],
+    ['tamp stuck', 'tampon-or-cup-stuck'],
+  ])('completes the prefix in "%s"', (query, expectedId) => {
+    expect(getTopThreeIds(searchChecker(query))).toContain(expectedId);
+  });
+
+  it.each([
+    ['late peroid', 'one-long-gap'],
+    ['dischage', 'clear-or-white-discharge'],
+    ['deoderant', 'new-sweat-smell'],
+    ['pubity', 'friends-changing-first'],
+    ['kutting', 'self-harm'],
+    ['anerexia', 'eating-feels-out-of-control'],
+    ['tuched me', 'unwanted-touch'],
+  ])('corrects the misspelling in "%s"', (query, expectedId) => {
+    expect(getTopThreeIds(searchChecker(query))).toContain(expectedId);
+  });
+
+  it.each([
+    ['sh', 'self-harm'],
+    ['sa', 'forced-into-sex'],
+    ['sa’d', 'forced-into-sex'],
+    ['od', 'overdose-or-poisoning'],
+    ['ed', 'eating-feels-out-of-control'],
+    ['kms', 'suicidal-now'],
+  ])('ranks the answer to the abbreviation "%s" first', (query, expectedId) => {
+    expect(searchChecker(query)[0].id).toBe(expectedId);
+  });
+
+  it.each([
+    ['shy', 'self-harm'],
+    ['sad', 'forced-into-sex'],
+    ['odd', 'overdose-or-poisoning'],
+    ['bed', 'eating-feels-out-of-control'],
+    ['km', 'suicidal-now'],
+  ])('does not match an abbreviation for "%s"', (query, unexpectedId) => {
+    expect(getIds(searchChecker(query))).not.toContain(unexpectedId);
+  });
+
+  it.each(["can't breathe", 'can’t breathe', 'CAN`T BREATHE!'])(
+    'ignores the case and punctuation of "%s"',
+    (query) => {
+      expect(searchChecker(query)).toEqual(searchChecker('cant breathe'));
+    },
+  );
+});
+
+describe('hasSearchTerms', () => {
+  it.each([
+    ['why do I', false],
+    ['why do I f', false],
+    ['verrucas', true],
+  ])('for "%s" returns %s', (query, expected) => {
+    expect(hasSearchTerms(query)).toBe(expected);
+  });
+});

@@ -1,0 +1,27 @@
+const PLURAL_SUFFIX = /^(.{2,}[^sui])s$/;
+const VERB_SUFFIX = /^(.*[aeiouy].*)(?:ing|ed)$/;
+const DOUBLE_CONSONANT = /([bdgmnprt])\1$/;
+const SHORT_SYLLABLE = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
+
+function removeVerbSuffix(word) {
+  const base = VERB_SUFFIX.exec(word)?.[1];
+  if (!base || word.endsWith('eed')) {
+    return word;
+  }
+  if (DOUBLE_CONSONANT.test(base)) {
+    return base.slice(0, -1);
+  }
+  return SHORT_SYLLABLE.test(base) ? `${base}e` : base;
+}
+
+// A short syllable keeps its "e", so that "scare" stays distinct from "scar".
+function removeFinalE(word) {
+  const base = word.slice(0, -1);
+  return word.endsWith('e') && base.length > 2 && !SHORT_SYLLABLE.test(base) ? base : word;
+}
+
+/** Removes the inflection of a lower-case English word, like steps 1 and 5 of Porter's stemmer. */
+export function stemWord(word) {
+  const singular = word.replace(/^(.{2,})ie[sd]$/, '$1y').replace(PLURAL_SUFFIX, '$1');
+  return removeFinalE(removeVerbSuffix(singular));
+}
