@@ -1,18 +1,16 @@
 import { useMemo } from 'react';
 
-import { EmptySearchResults } from '@/components/search/EmptySearchResults';
+import { SearchResultList } from '@/components/search/SearchResultList';
 import { SearchResultRow } from '@/components/search/SearchResultRow';
-import { ListBody } from '@/components/ui/ListBody';
 import { searchContent } from '@/lib/search';
 
 export function SearchResults({ query }) {
   const results = useMemo(() => searchContent(query), [query]);
   return (
-    <ListBody
-      data={results}
-      keyExtractor={({ type, id }) => `${type}/${id}`}
-      renderItem={({ item }) => <SearchResultRow result={item} />}
-      ListEmptyComponent={<EmptySearchResults query={query} />}
+    <SearchResultList
+      query={query}
+      results={results}
+      renderResult={(result) => <SearchResultRow result={result} />}
     />
   );
 }

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { CheckerRow } from '@/components/checker/CheckerRow';
+import { ChipBar } from '@/components/ui/ChipBar';
+import { Heading } from '@/components/ui/Heading';
+import { ListBody } from '@/components/ui/ListBody';
+import { TOPIC_LABELS } from '@/constants/checker';
+import { CHECKER_ITEMS } from '@/content/checker';
+
+const ALL_TOPICS = 'all';
+const FILTER_LABELS = { [ALL_TOPICS]: 'All', ...TOPIC_LABELS };
+
+export function CheckerTopicList() {
+  const [selectedTopic, setSelectedTopic] = useState(ALL_TOPICS);
+  const items = CHECKER_ITEMS.filter(
+    ({ topic }) => selectedTopic === ALL_TOPICS || topic === selectedTopic,
+  );
+
+  function renderItem({ item, index }) {
+    const isFirstOfTopic = item.topic !== items[index - 1]?.topic;
+    return (
+      <>
+        {isFirstOfTopic && <Heading className="pb-2.5 pt-1.5">{TOPIC_LABELS[item.topic]}</Heading>}
+        <CheckerRow item={item} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <View className="px-4 pb-2.5">
+        <ChipBar
+          label="Topic"
+          labels={FILTER_LABELS}
+          value={selectedTopic}
+          onChange={setSelectedTopic}
+        />
+      </View>
+      {/* The key resets the scroll position when the topic changes. */}
+      <ListBody key={selectedTopic} data={items} renderItem={renderItem} />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { View } from 'react-native';
+
+import { DividedList } from '@/components/ui/DividedList';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TitledCard } from '@/components/ui/TitledCard';
+
+const TITLES_BY_NEXT_STEP = {
+  fine: 'Good to know',
+  keep_an_eye: 'What can help',
+  talk_adult: 'What can help',
+  see_professional: 'While you wait',
+  emergency: 'Until help comes',
+};
+
+export function SelfCareCard({ nextStep, tips }) {
+  return (
+    <TitledCard title={TITLES_BY_NEXT_STEP[nextStep]}>
+      <DividedList>
+        {tips.map((tip) => (
+          <View key={tip} className="flex-row items-center gap-3 px-4 py-3">
+            <Icon icon={ArrowRight} color="muted-foreground" size={18} />
+            <Text className="flex-1">{tip}</Text>
+          </View>
+        ))}
+      </DividedList>
+    </TitledCard>
+  );
+}

@@ -1,0 +1,25 @@
+import { enterText, getControl, pressButton } from '@/e2e/actions';
+
+export const STATES = [
+  { name: 'checker-list', path: '/checker' },
+  {
+    name: 'checker-search',
+    path: '/checker',
+    prepareState: (page) => enterText(page, 'Search questions', 'tampon in and i feel sick'),
+  },
+  {
+    name: 'checker-search-empty',
+    path: '/checker',
+    prepareState: (page) => enterText(page, 'Search questions', 'verrucas'),
+  },
+  { name: 'checker-answer', path: '/checker/cramps-miss-school' },
+  { name: 'checker-answer-emergency', path: '/checker/suicidal-now' },
+  {
+    name: 'checker-answer-saved',
+    path: '/checker/breast-bud',
+    async prepareState(page) {
+      await pressButton(page, 'Save question');
+      await getControl(page, 'button', 'Open question box').scrollIntoViewIfNeeded();
+    },
+  },
+];
