@@ -122,6 +122,7 @@ export const INITIAL_SCHEMA_SQL = `
   CREATE INDEX focusSessionsByStart ON focusSessions (startedAt);
 
   -- A running timer has a deadlineMs, a paused timer has a pausedRemainingMs, and an idle timer has no row.
+  -- A finished timer has a pausedRemainingMs of 0.
   CREATE TABLE focusTimer (
     ${SINGLETON_ID_COLUMN},
     kind TEXT NOT NULL CHECK (kind IN ('focus', 'break')),
