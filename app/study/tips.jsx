@@ -1,7 +1,7 @@
 import { Screen } from '@/components/navigation/Screen';
 import { TipCard } from '@/components/study/TipCard';
 import { ListBody } from '@/components/ui/ListBody';
-import { Text } from '@/components/ui/Text';
+import { SceneCard } from '@/components/ui/SceneCard';
 import STUDY_TIPS from '@/content/studyTips.json';
 
 export default function StudyTipsRoute() {
@@ -13,9 +13,12 @@ export default function StudyTipsRoute() {
         data={STUDY_TIPS}
         renderItem={({ item, index }) => <TipCard tip={item} index={index} />}
         ListHeaderComponent={
-          <Text color="muted-foreground" className="pb-1">
-            Everyone learns differently. Try one idea, and keep it if it helps.
-          </Text>
+          <SceneCard
+            scene="planner"
+            hue="green"
+            title="Everyone learns differently"
+            message="Try one idea, and keep it if it helps."
+          />
         }
       />
     </Screen>

@@ -12,8 +12,8 @@ export function MythCard({ entry, isFlipped, onFlip, onSwipe }) {
 
   return (
     <View className="grow pb-4">
-      <View className="absolute inset-x-7 bottom-0 top-8 rounded-3xl bg-card" />
-      <View className="absolute inset-x-3.5 bottom-2 top-4 rounded-3xl bg-border" />
+      <View className="absolute inset-x-7 bottom-0 top-8 rounded-card bg-card" />
+      <View className="absolute inset-x-3.5 bottom-2 top-4 rounded-card bg-border" />
       <SwipeableCard key={entry.id} label={label} onPress={onFlip} onSwipe={onSwipe}>
         <FlipCard
           isFlipped={isFlipped}

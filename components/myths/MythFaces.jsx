@@ -5,9 +5,13 @@ import { View } from 'react-native';
 import { GuideCover } from '@/components/illustrations/covers/GuideCover';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { RowLabel } from '@/components/ui/RowLabel';
 import { Text } from '@/components/ui/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useThemeColors } from '@/hooks/useThemeColors';
+
+const MYTH_LABEL = 'Myth: not true';
 
 function VerdictBadge({ hue, icon, label }) {
   const colors = useThemeColors();
@@ -24,10 +28,11 @@ function VerdictBadge({ hue, icon, label }) {
   );
 }
 
-function FaceLayout({ hue, hint, children }) {
+function FaceLayout({ hue, header, hint, children }) {
   return (
-    <Card hue={hue} className="grow gap-3 rounded-3xl px-5">
-      <View className="grow items-center justify-center gap-4">{children}</View>
+    <Card hue={hue} className="grow gap-4">
+      {header}
+      <View className="grow items-center justify-center gap-4 px-1">{children}</View>
       <Text variant="caption" weight="semibold" color={hue} className="text-center">
         {hint}
       </Text>
@@ -35,12 +40,21 @@ function FaceLayout({ hue, hint, children }) {
   );
 }
 
+function MythReminder({ myth }) {
+  return (
+    <View className="flex-row items-center gap-3 rounded-xl bg-background p-3">
+      <IconTile icon={X} hue="orange" />
+      <RowLabel title={MYTH_LABEL} subtitle={`“${myth}”`} color="orange" />
+    </View>
+  );
+}
+
 export function MythFace({ entry }) {
   const isCompact = useIsCompactLayout();
   return (
     <FaceLayout hue="orange" hint="Tap to see the fact">
-      {!isCompact && <GuideCover guideId={entry.guideId} height={140} />}
-      <VerdictBadge hue="orange" icon={X} label="Myth: not true" />
+      {!isCompact && <GuideCover guideId={entry.guideId} height={170} />}
+      <VerdictBadge hue="orange" icon={X} label={MYTH_LABEL} />
       <Text variant={isCompact ? 'heading' : 'title'} className="text-center">
         “{entry.myth}”
       </Text>
@@ -51,19 +65,19 @@ export function MythFace({ entry }) {
 export function FactFace({ entry }) {
   const isCompact = useIsCompactLayout();
   return (
-    <FaceLayout hue="green" hint="Swipe for the next myth">
+    <FaceLayout
+      hue="green"
+      header={!isCompact && <MythReminder myth={entry.myth} />}
+      hint="Swipe for the next myth"
+    >
       <VerdictBadge hue="green" icon={Check} label="Fact" />
-      <Text variant={isCompact ? 'reading' : 'heading'} weight="semibold" className="text-center">
+      <Text
+        variant={isCompact ? 'reading' : 'heading'}
+        weight="semibold"
+        className={isCompact ? 'text-left' : 'text-center'}
+      >
         {entry.fact}
       </Text>
-      <View className="mt-1 gap-0.5 self-stretch rounded-card bg-background p-3">
-        <Text variant="caption" weight="bold" color="orange" className="text-center">
-          So this is not true
-        </Text>
-        <Text color="muted-foreground" className="text-center line-through">
-          {entry.myth}
-        </Text>
-      </View>
     </FaceLayout>
   );
 }

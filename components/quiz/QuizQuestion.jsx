@@ -43,7 +43,8 @@ export function QuizQuestion({ question, selectedIndex, onSelect }) {
   }
 
   return (
-    <ScrollBody ref={scrollRef}>
+    // An answer disables every option, so a keyboard can scroll only if the body takes focus itself.
+    <ScrollBody ref={scrollRef} tabIndex={0}>
       {!isCompact && <CoverPanel guideId={guideId} coverHeight={104} className="rounded-card" />}
       <Heading variant="heading" className="py-1.5">
         {prompt}

@@ -36,7 +36,7 @@ export function TimerControls({ status, nextPreset }) {
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      <Button className="grow" {...primaryButton} />
+      <Button className="grow-[8]" {...primaryButton} />
       {secondaryButton && <Button variant="inset" className="grow" {...secondaryButton} />}
     </View>
   );

@@ -7,25 +7,30 @@ import { HUE_SHADES } from '@/components/illustrations/palette';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TIMER_KINDS } from '@/constants/study';
-import { MAX_CONSTRAINED_FONT_SCALE, TEXT_VARIANTS } from '@/constants/theme';
+import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { formatCountdown, roundUpToMinutes } from '@/lib/focusTimer';
 import { formatCount } from '@/lib/format';
 
-const DIAMETER = 224;
+const REGULAR_DIAMETER = 248;
+const COMPACT_DIAMETER = 184;
 const STROKE_WIDTH = 12;
-// The digits already fill the ring, so they follow neither the app's nor the system's text size.
-const DIGITS_STYLE = {
-  fontSize: TEXT_VARIANTS.numeral.fontSize,
-  lineHeight: TEXT_VARIANTS.numeral.lineHeight,
-  fontVariant: ['tabular-nums'],
-};
+const FONT_SIZE_RATIO = 0.24;
+const LINE_HEIGHT_RATIO = 0.28;
 
-function CountdownLabel({ kind, remainingSeconds }) {
+function CountdownLabel({ kind, remainingSeconds, diameter }) {
   const { label, hue } = TIMER_KINDS[kind];
+  // The digits fill the ring, so they follow its diameter instead of the text size settings.
+  const digitsStyle = {
+    fontSize: diameter * FONT_SIZE_RATIO,
+    lineHeight: diameter * LINE_HEIGHT_RATIO,
+    fontVariant: ['tabular-nums'],
+  };
+
   return (
     <>
-      <Text variant="numeral" allowFontScaling={false} style={DIGITS_STYLE}>
+      <Text variant="numeral" allowFontScaling={false} style={digitsStyle}>
         {formatCountdown(remainingSeconds)}
       </Text>
       <Text weight="semibold" color={hue} maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
@@ -38,6 +43,7 @@ function CountdownLabel({ kind, remainingSeconds }) {
 /** A ring that empties as `remainingSeconds` falls. At 0 it is full again, around a check mark. */
 export function TimerDial({ kind, plannedMinutes, remainingSeconds }) {
   const colors = useThemeColors();
+  const diameter = useIsCompactLayout() ? COMPACT_DIAMETER : REGULAR_DIAMETER;
   const { label, hue } = TIMER_KINDS[kind];
   const isFinished = remainingSeconds === 0;
   const remainingPercentage = (100 * remainingSeconds) / (plannedMinutes * secondsInMinute);
@@ -50,7 +56,7 @@ export function TimerDial({ kind, plannedMinutes, remainingSeconds }) {
       className="self-center"
     >
       <CircularProgress
-        size={DIAMETER}
+        size={diameter}
         width={STROKE_WIDTH}
         fill={isFinished ? 100 : remainingPercentage}
         rotation={0}
@@ -62,7 +68,7 @@ export function TimerDial({ kind, plannedMinutes, remainingSeconds }) {
           isFinished ? (
             <Icon icon={Check} color={hue} size={96} strokeWidth={2.5} />
           ) : (
-            <CountdownLabel kind={kind} remainingSeconds={remainingSeconds} />
+            <CountdownLabel diameter={diameter} kind={kind} remainingSeconds={remainingSeconds} />
           )
         }
       </CircularProgress>

@@ -3,22 +3,26 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TIMER_KINDS } from '@/constants/study';
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { mergeClassNames } from '@/lib/classNames';
 
-function PresetButton({ minutes, hue, isSelected, ...props }) {
-  const colors = useThemeColors();
+function PresetButton({ minutes, isSelected, ...props }) {
+  const isCompact = useIsCompactLayout();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      className="min-w-[51px] items-center rounded-b-xl rounded-t-[25px] px-2 pb-2 pt-3"
-      style={{ backgroundColor: isSelected ? colors[hue] : colors.background }}
+      className={mergeClassNames(
+        'items-center rounded-b-xl rounded-t-[25px] px-1 pb-2 pt-3',
+        !isCompact && 'min-w-[51px]',
+        isSelected ? 'bg-primary' : 'bg-background',
+      )}
       {...props}
     >
-      <Text variant="heading" color={isSelected ? 'background' : 'foreground'}>
+      <Text variant="heading" color={isSelected ? 'primary-foreground' : 'foreground'}>
         {minutes}
       </Text>
-      <Text variant="footnote" color={isSelected ? 'background' : 'muted-foreground'}>
+      <Text variant="footnote" color={isSelected ? 'primary-foreground' : 'muted-foreground'}>
         min
       </Text>
     </Touchable>
@@ -31,9 +35,9 @@ export function TimerPresetPicker({ value, onChange }) {
     <View
       role="radiogroup"
       aria-label="Timer length"
-      className="flex-row flex-wrap justify-center gap-x-5 gap-y-3"
+      className="flex-row flex-wrap justify-center gap-x-4 gap-y-3"
     >
-      {Object.entries(TIMER_KINDS).map(([kind, { label, hue, presetMinutes }]) => (
+      {Object.entries(TIMER_KINDS).map(([kind, { label, presetMinutes }]) => (
         <View key={kind} className="items-center gap-1.5">
           <Text variant="caption" weight="semibold" color="muted-foreground">
             {label}
@@ -44,7 +48,6 @@ export function TimerPresetPicker({ value, onChange }) {
                 key={plannedMinutes}
                 aria-label={`${label}, ${plannedMinutes} minutes`}
                 minutes={plannedMinutes}
-                hue={hue}
                 isSelected={value.kind === kind && value.plannedMinutes === plannedMinutes}
                 onPress={() => onChange({ kind, plannedMinutes })}
               />

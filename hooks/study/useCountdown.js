@@ -15,7 +15,7 @@ function skipSubscription() {
   return () => {};
 }
 
-/** Returns `selectValue(timer, nowMs)`, and renders again when the clock changes that value. */
+/** Returns the live result of `selectValue(timer, nowMs)`, or `idleValue` if there is no timer. */
 function useTimerValue(timer, selectValue, idleValue) {
   const subscribe = timer?.deadlineMs ? subscribeToClock : skipSubscription;
   return useSyncExternalStore(subscribe, () =>
