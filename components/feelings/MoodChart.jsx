@@ -14,6 +14,7 @@ const MAX_BAR_HEIGHT = 90;
 const MIN_BAR_HEIGHT = 5;
 const BAR_WIDTH_RATIO = 0.7;
 
+// The wrapper sets the left offset, because BarChart pads two nested views with `initialSpacing`.
 function MoodBars({ dailyMoods, width }) {
   const colors = useThemeColors();
   const columnWidth = width / dailyMoods.length;
