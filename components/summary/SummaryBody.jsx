@@ -3,9 +3,8 @@ import { useState } from 'react';
 
 import { SummaryDocument } from '@/components/summary/SummaryDocument';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { DividedList } from '@/components/ui/DividedList';
 import { Footnote } from '@/components/ui/Footnote';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showErrorToast } from '@/components/ui/toast';
@@ -37,24 +36,22 @@ export function SummaryBody({ periods, dayLogs, questions, today }) {
 
   return (
     <ScrollBody>
-      <Card className="p-0">
-        <DividedList>
-          {questions.length > 0 && (
-            <SwitchRow
-              title="Include my questions"
-              subtitle="The ones for a nurse or doctor"
-              value={includesQuestions}
-              onValueChange={setIncludesQuestions}
-            />
-          )}
+      <RowGroup>
+        {questions.length > 0 && (
           <SwitchRow
-            title="Include my notes"
-            subtitle="What you wrote in the Tracker"
-            value={includesNotes}
-            onValueChange={setIncludesNotes}
+            title="Include my questions"
+            subtitle="The ones for a nurse or doctor"
+            value={includesQuestions}
+            onValueChange={setIncludesQuestions}
           />
-        </DividedList>
-      </Card>
+        )}
+        <SwitchRow
+          title="Include my notes"
+          subtitle="What you wrote in the Tracker"
+          value={includesNotes}
+          onValueChange={setIncludesNotes}
+        />
+      </RowGroup>
       <Button label="Share as a PDF" icon={Share} isBusy={isSharing} onPress={sharePdf} />
       <Footnote>Anyone with the PDF can read it. You can just show this screen instead.</Footnote>
       <SummaryDocument summary={summary} />

@@ -24,6 +24,7 @@ export function CycleOverview({ periods, today }) {
   return (
     <>
       <OpenPeriodPrompt periods={periods} today={today} />
+      {advisoryKey && <AdvisoryCard {...TRACKER_ADVISORIES[advisoryKey]} />}
       {estimate ? (
         <EstimateCard
           estimate={estimate}
@@ -34,7 +35,6 @@ export function CycleOverview({ periods, today }) {
       ) : (
         <NoEstimateCard periodCount={periods.length} />
       )}
-      {advisoryKey && <AdvisoryCard {...TRACKER_ADVISORIES[advisoryKey]} />}
       <TitledCard
         title="Cycle history"
         accessory={

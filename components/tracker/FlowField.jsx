@@ -20,7 +20,7 @@ function FlowOption({ flow, isSelected, onPress }) {
       onPress={onPress}
       className={mergeClassNames(
         'grow items-center gap-1 rounded-card px-0.5 py-3',
-        isCompact ? 'min-w-[30%]' : 'min-w-[17%]',
+        isCompact ? 'min-w-[30%]' : 'min-w-[18%]',
         isSelected ? 'bg-purple' : 'bg-card',
       )}
     >

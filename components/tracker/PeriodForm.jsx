@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Footnote } from '@/components/ui/Footnote';
+import { SceneCard } from '@/components/ui/SceneCard';
 import { usePeriodDeletion } from '@/hooks/tracker/usePeriodDeletion';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
@@ -48,9 +48,12 @@ export function PeriodForm({ period, periods, initialDate }) {
         emptyLabel="Still going, or not sure"
         initialDate={selectedStartDate ?? initialDate}
       />
-      <Footnote>
-        If you can’t remember the exact days, a best guess is fine. You can change them later.
-      </Footnote>
+      <SceneCard
+        scene="calendar"
+        hue="purple"
+        title="A best guess is fine"
+        message="You can change these days at any time."
+      />
     </FormScreen>
   );
 }

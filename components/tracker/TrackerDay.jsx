@@ -10,10 +10,10 @@ function RangeBackground({ rangeKind, isRangeStart, isRangeEnd }) {
   return (
     <View
       className={mergeClassNames(
-        'absolute inset-x-0 top-0.5 h-10 overflow-hidden',
+        'absolute left-0 right-0 top-0.5 h-10 overflow-hidden',
         rangeKind === 'logged' ? 'bg-purple' : 'bg-card',
-        isRangeStart && 'rounded-l-[20px]',
-        isRangeEnd && 'rounded-r-[20px]',
+        isRangeStart && 'left-1/2 -ml-5 rounded-l-[20px]',
+        isRangeEnd && 'right-1/2 -mr-5 rounded-r-[20px]',
       )}
     >
       {rangeKind === 'predicted' && <Hatching stripeCount={6} height={40} opacity={0.35} />}

@@ -4,10 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Card } from '@/components/ui/Card';
-import { DividedList } from '@/components/ui/DividedList';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
@@ -54,13 +53,11 @@ export function OverflowMenu({ itemName, items }) {
       />
       {isOpen && (
         <BottomSheet title={itemName} onClose={() => setIsOpen(false)}>
-          <Card role="menu" className="p-0">
-            <DividedList>
-              {items.map((item) => (
-                <MenuItem key={item.label} {...item} onPress={() => selectItem(item)} />
-              ))}
-            </DividedList>
-          </Card>
+          <RowGroup role="menu">
+            {items.map((item) => (
+              <MenuItem key={item.label} {...item} onPress={() => selectItem(item)} />
+            ))}
+          </RowGroup>
         </BottomSheet>
       )}
     </>

@@ -36,7 +36,6 @@ export const STATES = [
     sample: 'empty',
     async prepareState(page) {
       await submitStartDate(page, 'Monday 15 March');
-      await page.clock.fastForward(5000);
       await pressButton(page, 'Period ended');
       await pressControl(page, 'radio', 'Tuesday 2 March');
     },

@@ -11,6 +11,7 @@ import { launchApp, renderApp, restartApp } from '@/test/renderApp';
 import { SimulatedError } from '@/test/SimulatedError';
 
 const FILE_HEADER_SIZE = 100;
+const PAGE_SIZE = 4096;
 
 async function createDatabaseFile(schemaVersion) {
   const sqlite = await createFakeSqlite();
@@ -19,8 +20,9 @@ async function createDatabaseFile(schemaVersion) {
   return sqlite.getFileBytes();
 }
 
+// The second page holds the settings table.
 async function createCorruptFile() {
-  return (await createDatabaseFile(1)).fill(7, FILE_HEADER_SIZE);
+  return (await createDatabaseFile(1)).fill(7, PAGE_SIZE, 2 * PAGE_SIZE);
 }
 
 function createNewerFile() {
