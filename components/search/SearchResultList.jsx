@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 
+import { EmptySearchResults } from '@/components/search/EmptySearchResults';
 import { SearchFallback } from '@/components/search/SearchFallback';
 import { ListBody } from '@/components/ui/ListBody';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CHECKER_ITEMS } from '@/content/checker';
 import { hasSearchTerms, searchChecker, searchContent } from '@/lib/search';
