@@ -1,7 +1,19 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  AuthenticationType,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+  supportedAuthenticationTypesAsync,
+} from 'expo-local-authentication';
 
-export async function checkAvailability() {
-  return (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG;
+/** Resolves to 'face' or 'fingerprint', or to `null` if no strong biometric is enrolled. */
+export async function getEnrolledType() {
+  if ((await getEnrolledLevelAsync()) !== SecurityLevel.BIOMETRIC_STRONG) {
+    return null;
+  }
+  // Android lists its hardware, not its enrolments, and its face unlock is rarely of the strong class.
+  const hardwareTypes = await supportedAuthenticationTypesAsync();
+  return hardwareTypes.includes(AuthenticationType.FINGERPRINT) ? 'fingerprint' : 'face';
 }
 
 export async function authenticateUser() {

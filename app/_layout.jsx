@@ -1,17 +1,20 @@
 import { PortalHost } from '@rn-primitives/portal';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { LockGate } from '@/components/lock/LockGate';
 import { RootStack } from '@/components/navigation/RootStack';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { AppThemeProvider } from '@/context/AppThemeProvider';
 import { ConfirmationProvider } from '@/context/ConfirmationProvider';
 import { DatabaseProvider } from '@/context/DatabaseProvider';
 import { QueryProvider } from '@/context/QueryProvider';
+import { useCachedFileCleanup } from '@/hooks/data/useCachedFileCleanup';
 import { useAppFonts } from '@/hooks/useAppFonts';
 
 export { RenderErrorScreen as ErrorBoundary } from '@/components/errors/RenderErrorScreen';
 
 export default function RootLayout() {
+  useCachedFileCleanup();
   const areFontsReady = useAppFonts();
   if (!areFontsReady) {
     return null;
@@ -22,11 +25,13 @@ export default function RootLayout() {
       <AppThemeProvider>
         <DatabaseProvider>
           <QueryProvider>
-            <ConfirmationProvider>
-              <RootStack />
-              <PortalHost />
-              <ToastHost />
-            </ConfirmationProvider>
+            <LockGate>
+              <ConfirmationProvider>
+                <RootStack />
+                <PortalHost />
+                <ToastHost />
+              </ConfirmationProvider>
+            </LockGate>
           </QueryProvider>
         </DatabaseProvider>
       </AppThemeProvider>

@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import { View } from 'react-native';
 
 import { useAppTheme } from '@/context/ThemeContext';
-import { useCachedFileCleanup } from '@/hooks/data/useCachedFileCleanup';
 import { useOverlayStore } from '@/stores/overlayStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
@@ -15,7 +14,6 @@ export function RootStack() {
   const { isMotionReduced } = useAppTheme();
   const isOnboarded = useSettingsStore((settings) => settings.onboarded);
   const hasOverlay = useOverlayStore(({ overlayCount }) => overlayCount > 0);
-  useCachedFileCleanup();
 
   return (
     <View aria-hidden={hasOverlay} collapsable={false} className="flex-1">

@@ -2,6 +2,7 @@ import { Portal } from '@rn-primitives/portal';
 import { useEffect, useId } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
+import { useIsHiddenByLock } from '@/context/HiddenByLockContext';
 import { registerOverlay } from '@/stores/overlayStore';
 
 /**
@@ -10,7 +11,14 @@ import { registerOverlay } from '@/stores/overlayStore';
  */
 export function Overlay({ onBackdropPress, children }) {
   const portalName = useId();
+  const isHiddenByLock = useIsHiddenByLock();
   useEffect(() => registerOverlay(), []);
+
+  // Mounted dialog content would take Android's back button and screen reader focus from the lock
+  // screen. The component that opened it keeps its state, so it reappears on unlock.
+  if (isHiddenByLock) {
+    return null;
+  }
 
   return (
     <Portal name={portalName}>

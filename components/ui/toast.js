@@ -1,6 +1,7 @@
 import Toast from 'react-native-toast-message';
 
 import { announceMessage } from '@/components/ui/announcements';
+import { runWhenUnlocked } from '@/stores/lockStore';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
@@ -16,9 +17,12 @@ export function showToast(message, action) {
   });
 }
 
+/** Waits for the app to be unlocked, so that the toast cannot expire behind the lock screen. */
 export function showErrorToast(message) {
-  announceMessage(message);
-  Toast.show({ type: 'error', text1: message, visibilityTime: LONG_DURATION_MS });
+  runWhenUnlocked(() => {
+    announceMessage(message);
+    Toast.show({ type: 'error', text1: message, visibilityTime: LONG_DURATION_MS });
+  });
 }
 
 export function hideToast() {

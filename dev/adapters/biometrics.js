@@ -1,7 +1,7 @@
-export async function checkAvailability() {
-  return true;
+export async function getEnrolledType() {
+  return 'face';
 }
 
 export async function authenticateUser() {
-  return window.confirm('Preview: simulate a matching fingerprint or face?');
+  return window.confirm('Preview: simulate a matching face?');
 }

@@ -7,10 +7,10 @@ import { lockApp } from '@/stores/lockStore';
  * store. It never rejects: a disabled lock ignores stored secrets, and the next launch deletes them.
  */
 export function useClearLockSecrets() {
-  const { secureStore } = useAdapters();
+  const adapters = useAdapters();
 
   return async function clearLockSecrets() {
     lockApp();
-    await deleteLockSecrets(secureStore).catch(console.error);
+    await deleteLockSecrets(adapters).catch(console.error);
   };
 }

@@ -1,10 +1,11 @@
-import { savePinCredential } from '@/db/repositories/lockSecrets';
-import { createPinCredential } from '@/lib/pinCredential';
+import { savePin } from '@/db/repositories/lockSecrets';
 import { pressButton } from '@/test/actions';
+import { setAppState } from '@/test/deviceEvents';
 import { createFakeAdapters } from '@/test/fakes/createFakeAdapters';
 import { navigateTo, renderApp } from '@/test/renderApp';
 
 const DEFAULT_PIN = '2580';
+const WRONG_PIN = '1111';
 
 export async function enterPin(pin) {
   for (const digit of pin) {
@@ -12,10 +13,19 @@ export async function enterPin(pin) {
   }
 }
 
+export async function enterWrongPins(attemptCount) {
+  await enterPin(WRONG_PIN.repeat(attemptCount));
+}
+
+export async function backgroundAndResumeApp() {
+  await setAppState('background');
+  await setAppState('active');
+}
+
 /** Returns fake adapters whose secure store holds the credential for `pin`. */
 export async function buildAdaptersWithPin(pin = DEFAULT_PIN) {
   const adapters = await createFakeAdapters();
-  await savePinCredential(adapters.secureStore, await createPinCredential(adapters.crypto, pin));
+  await savePin(adapters, pin);
   return adapters;
 }
 
@@ -31,6 +41,7 @@ export async function renderLockedApp({ pin, settings, adapters, ...options } = 
 /** Like `renderLockedApp`, then enters `pin` and navigates to `url`. */
 export async function renderUnlockedApp({ pin = DEFAULT_PIN, url = '/', ...options } = {}) {
   const adapters = await renderLockedApp({ pin, ...options });
+  await enterPin(pin);
   await navigateTo(url);
   return adapters;
 }

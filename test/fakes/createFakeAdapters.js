@@ -13,7 +13,7 @@ function createAsyncMock(result) {
 export async function createFakeAdapters() {
   return {
     biometrics: {
-      checkAvailability: createAsyncMock(false),
+      getEnrolledType: createAsyncMock(null),
       authenticateUser: createAsyncMock(false),
     },
     clipboard: { copyText: createAsyncMock() },

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { CurrentPinEntry } from '@/components/lock/CurrentPinEntry';
+import { closeLockForm, LockFormScreen } from '@/components/lock/LockFormScreen';
+import { NewPinEntry } from '@/components/lock/NewPinEntry';
+import { ReinstallWarning } from '@/components/lock/ReinstallWarning';
+import { showToast } from '@/components/ui/toast';
+import { useSetPin } from '@/hooks/lock/useLockSettings';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+export default function SetPinRoute() {
+  // Read once, because saving a first PIN enables the lock while this route is still closing.
+  const [hasCurrentPin] = useState(() => useSettingsStore.getState().lockEnabled);
+  const [step, setStep] = useState(hasCurrentPin ? 'currentPin' : 'warning');
+  const setPin = useSetPin();
+
+  const [submitPin] = useAsyncAction(async (pin) => {
+    await setPin(pin);
+    showToast(hasCurrentPin ? 'PIN changed' : 'PIN saved');
+    closeLockForm();
+  });
+
+  return (
+    <LockFormScreen title={hasCurrentPin ? 'Change PIN' : 'Set a PIN'}>
+      {step === 'currentPin' && (
+        <CurrentPinEntry hint="The one you use now" onVerified={() => setStep('warning')} />
+      )}
+      {step === 'warning' && <ReinstallWarning onAccept={() => setStep('newPin')} />}
+      {step === 'newPin' && <NewPinEntry onConfirmed={submitPin} />}
+    </LockFormScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
+
+import { BiometricsSwitch } from '@/components/lock/BiometricsSwitch';
+import { LockExplainer } from '@/components/lock/LockExplainer';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SceneCard } from '@/components/ui/SceneCard';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useBiometricType } from '@/hooks/lock/useBiometricType';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+function openSetPinForm() {
+  router.navigate('/forms/set-pin');
+}
+
+function DisabledLockSettings() {
+  return (
+    <>
+      <SceneCard
+        scene="padlock"
+        hue="blue"
+        title="Keep it just for you"
+        message="Add a PIN, so other people who pick up this phone can’t open Alcove."
+      />
+      <Button label="Set a PIN" onPress={openSetPinForm} />
+    </>
+  );
+}
+
+function EnabledLockSettings() {
+  const biometricType = useBiometricType();
+  return (
+    <>
+      <SceneCard
+        scene="padlock"
+        hue="green"
+        title="App lock is on"
+        message="Alcove checks that it’s you each time it opens."
+      />
+      <RowGroup>
+        {biometricType && <BiometricsSwitch biometricType={biometricType} />}
+        <MenuRow icon={KeyRound} hue="amber" title="Change PIN" onPress={openSetPinForm} />
+        <MenuRow
+          icon={LockKeyholeOpen}
+          hue="orange"
+          title="Remove PIN"
+          onPress={() => router.navigate('/forms/remove-pin')}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+export default function LockSettingsRoute() {
+  const isLockEnabled = useSettingsStore((settings) => settings.lockEnabled);
+  return (
+    <Screen title="App lock">
+      <ScrollBody>
+        {isLockEnabled ? <EnabledLockSettings /> : <DisabledLockSettings />}
+        <LockExplainer />
+      </ScrollBody>
+    </Screen>
+  );
+}

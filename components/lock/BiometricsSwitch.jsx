@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+
+import { BIOMETRIC_ICONS } from '@/components/lock/biometricIcons';
+import { IconTile } from '@/components/ui/IconTile';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useConfirmation } from '@/context/ConfirmationProvider';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useUpdateSettings } from '@/hooks/useUpdateSettings';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+const SHARED_DEVICE_WARNING = {
+  title: 'Does anyone else use this phone?',
+  description: 'Anyone whose face or fingerprint is saved on it will be able to open Alcove too.',
+  confirmLabel: 'Turn on',
+  cancelLabel: 'Keep PIN only',
+};
+
+export function BiometricsSwitch({ biometricType }) {
+  const isEnabled = useSettingsStore((settings) => settings.biometrics);
+  const updateSettings = useUpdateSettings();
+  const requestConfirmation = useConfirmation();
+  const isCompactLayout = useIsCompactLayout();
+
+  const [toggleBiometrics] = useAsyncAction(async () => {
+    if (isEnabled) {
+      await updateSettings({ biometrics: false });
+    } else if (await requestConfirmation(SHARED_DEVICE_WARNING)) {
+      router.navigate('/forms/enable-biometrics');
+    }
+  });
+
+  return (
+    <SwitchRow
+      leading={!isCompactLayout && <IconTile icon={BIOMETRIC_ICONS[biometricType]} hue="purple" />}
+      title="Quick unlock"
+      subtitle={`Use your ${biometricType}`}
+      value={isEnabled}
+      onValueChange={toggleBiometrics}
+    />
+  );
+}

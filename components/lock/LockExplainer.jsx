@@ -1,0 +1,47 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { Platform, View } from 'react-native';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { RowLabel } from '@/components/ui/RowLabel';
+import { TitledCard } from '@/components/ui/TitledCard';
+
+const LOCK_FEATURES = [
+  {
+    icon: LockKeyhole,
+    hue: 'blue',
+    title: 'Locks when you leave',
+    subtitle: 'Even if it’s only for a moment.',
+  },
+  {
+    icon: EyeOff,
+    hue: 'teal',
+    title: 'Hides your screen',
+    subtitle:
+      Platform.OS === 'android'
+        ? 'Nothing shows when you switch apps. Screenshots are blocked too.'
+        : 'Nothing shows when you switch apps.',
+  },
+  {
+    icon: LifeBuoy,
+    hue: 'green',
+    title: 'Help is never locked',
+    subtitle: 'Get help opens without your PIN.',
+  },
+];
+
+export function LockExplainer() {
+  return (
+    <TitledCard title="How it works">
+      <View className="gap-4 p-4">
+        {LOCK_FEATURES.map(({ icon, hue, title, subtitle }) => (
+          <View key={title} className="flex-row gap-3">
+            <IconTile icon={icon} hue={hue} />
+            <RowLabel title={title} subtitle={subtitle} />
+          </View>
+        ))}
+      </View>
+    </TitledCard>
+  );
+}

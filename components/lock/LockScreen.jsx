@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { HelpScreen } from '@/components/help/HelpScreen';
+import {
+  ForgotPinScreen,
+  MissingPinScreen,
+  PinReadErrorScreen,
+} from '@/components/lock/PinRecoveryScreens';
+import { UnlockScreen } from '@/components/lock/UnlockScreen';
+import { useBiometricUnlock } from '@/hooks/lock/useBiometricUnlock';
+import { useDismissNativeViews } from '@/hooks/lock/useDismissNativeViews';
+import { usePinStatus } from '@/hooks/lock/usePinStatus';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+
+/** Chooses among the screens that are open to anyone. None of them uses the router. */
+export function LockScreen() {
+  const [screenName, setScreenName] = useState('unlock');
+  const { data: pinStatus, isError, isSuccess, refetch } = usePinStatus();
+  const biometricUnlock = useBiometricUnlock(
+    isSuccess && !pinStatus.isCredentialMissing && pinStatus.lockoutSeconds === 0,
+  );
+
+  const showUnlock = () => setScreenName('unlock');
+  const showHelp = () => setScreenName('help');
+
+  useDismissNativeViews();
+  // Without a handler here, the router would close the route behind the lock screen.
+  useHardwareBack(() => BackHandler.exitApp());
+
+  if (screenName === 'help') {
+    return <HelpScreen onBack={showUnlock} />;
+  }
+  if (screenName === 'forgotPin') {
+    return <ForgotPinScreen onBack={showUnlock} onGetHelp={showHelp} />;
+  }
+  if (isError) {
+    return <PinReadErrorScreen onRetry={() => refetch()} onGetHelp={showHelp} />;
+  }
+  if (pinStatus?.isCredentialMissing) {
+    return <MissingPinScreen onGetHelp={showHelp} />;
+  }
+  return (
+    <UnlockScreen
+      biometricUnlock={biometricUnlock}
+      onForgotPin={() => setScreenName('forgotPin')}
+      onGetHelp={showHelp}
+    />
+  );
+}
