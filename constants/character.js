@@ -248,3 +248,13 @@ export const APPEARANCE_OPTIONS = {
   outfit: OUTFITS,
   accessory: ACCESSORIES,
 };
+
+export const APPEARANCE_ATTRIBUTES = Object.keys(APPEARANCE_OPTIONS);
+
+export const ATTRIBUTE_LABELS = {
+  skinTone: 'Skin',
+  hairStyle: 'Hair',
+  hairColour: 'Hair colour',
+  outfit: 'Outfit',
+  accessory: 'Accessory',
+};

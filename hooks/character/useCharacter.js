@@ -2,7 +2,7 @@ import { getCharacter, updateCharacter } from '@/db/repositories/character';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
-const CHARACTER_KEY = ['character'];
+export const CHARACTER_KEY = ['character'];
 
 export function useCharacter() {
   return useDatabaseQuery(CHARACTER_KEY, getCharacter);

@@ -19,6 +19,8 @@ const VIEW_BOX_HEIGHT = 240;
 const ARCH_PATH = 'M0 100a100 100 0 0 1 200 0v124q0 16-16 16H16q-16 0-16-16z';
 const DEFAULT_BACKGROUND_COLOUR = '#B9D4FF';
 
+export const PORTRAIT_ASPECT_RATIO = VIEW_BOX_WIDTH / VIEW_BOX_HEIGHT;
+
 function findOption(options, id, defaultId) {
   return (
     options.find((option) => option.id === id) ?? options.find((option) => option.id === defaultId)
@@ -51,7 +53,7 @@ export function CharacterPortrait({
   return (
     <Svg
       width={width}
-      height={(width * VIEW_BOX_HEIGHT) / VIEW_BOX_WIDTH}
+      height={width / PORTRAIT_ASPECT_RATIO}
       viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}
       aria-hidden
     >

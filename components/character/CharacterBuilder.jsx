@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+
+import { CharacterPreview } from '@/components/character/CharacterPreview';
+import { NicknameField } from '@/components/character/NicknameField';
+import { OptionGrid } from '@/components/character/OptionGrid';
+import { announceMessage } from '@/components/ui/announcements';
+import { ChipBar } from '@/components/ui/ChipBar';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useAppearanceDraft } from '@/hooks/character/useAppearanceDraft';
+import { createRandomAppearance, describeAppearance, getAttributeLabels } from '@/lib/character';
+
+const MIN_HEIGHT_FOR_PINNED_PREVIEW = 640;
+
+/** The scrolling body of a character form. It needs a FormProvider for `characterSchema`. */
+export function CharacterBuilder() {
+  const [appearance, updateAppearance] = useAppearanceDraft();
+  const [attribute, setAttribute] = useState('skinTone');
+  const isPreviewPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_PREVIEW;
+
+  function selectOption(optionId) {
+    Keyboard.dismiss();
+    updateAppearance({ [attribute]: optionId });
+  }
+
+  function shuffleAppearance() {
+    const randomAppearance = createRandomAppearance(Math.random);
+    updateAppearance(randomAppearance);
+    announceMessage(describeAppearance(randomAppearance));
+  }
+
+  const preview = <CharacterPreview appearance={appearance} onShuffle={shuffleAppearance} />;
+
+  return (
+    <>
+      {isPreviewPinned && <View className="px-4 pb-2.5">{preview}</View>}
+      <ScrollBody>
+        {!isPreviewPinned && preview}
+        <NicknameField />
+        <View className="py-1">
+          <ChipBar
+            label="Part to change"
+            labels={getAttributeLabels(appearance)}
+            value={attribute}
+            onChange={setAttribute}
+          />
+        </View>
+        <OptionGrid attribute={attribute} appearance={appearance} onSelect={selectOption} />
+      </ScrollBody>
+    </>
+  );
+}

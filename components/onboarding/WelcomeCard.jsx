@@ -1,0 +1,53 @@
+import { ScrollView, useWindowDimensions } from 'react-native';
+
+import { Scene } from '@/components/illustrations/scenes/Scene';
+import { PortraitCollage } from '@/components/onboarding/PortraitCollage';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { Text } from '@/components/ui/Text';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+
+const HORIZONTAL_PADDING = 24;
+// The approximate height of the system bars, header, text and footer at the default text size.
+const RESERVED_HEIGHT = 520;
+const MIN_ILLUSTRATION_HEIGHT = 110;
+const MAX_ILLUSTRATION_HEIGHT = 288;
+const SCENE_HEIGHT_RATIO = 0.9;
+
+function getIllustrationHeight(windowHeight) {
+  const availableHeight = windowHeight - RESERVED_HEIGHT;
+  return Math.min(Math.max(availableHeight, MIN_ILLUSTRATION_HEIGHT), MAX_ILLUSTRATION_HEIGHT);
+}
+
+function ScenePanel({ name, hue, height }) {
+  return (
+    <Card hue={hue} className="items-center justify-end overflow-hidden p-0" style={{ height }}>
+      <Scene name={name} hue={hue} height={height * SCENE_HEIGHT_RATIO} />
+    </Card>
+  );
+}
+
+export function WelcomeCard({ scene, title, message }) {
+  const { width, height } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
+  const illustrationHeight = getIllustrationHeight(height);
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={{ paddingHorizontal: HORIZONTAL_PADDING }}
+    >
+      {scene ? (
+        <ScenePanel {...scene} height={illustrationHeight} />
+      ) : (
+        <PortraitCollage width={width - 2 * HORIZONTAL_PADDING} height={illustrationHeight} />
+      )}
+      <Heading level={1} variant={isCompact ? 'heading' : 'display'} className="mb-3 mt-6">
+        {title}
+      </Heading>
+      <Text variant={isCompact ? 'body' : 'reading'} color="muted-foreground">
+        {message}
+      </Text>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,20 @@
+/** A card with no `scene` shows the portrait collage. */
+export const WELCOME_CARDS = [
+  {
+    title: 'A quiet place for growing up',
+    message:
+      'Clear answers about your body and your feelings. Alcove is for learning. It isn’t a doctor, but it can help you know when to ask one.',
+  },
+  {
+    scene: { name: 'padlock', hue: 'blue' },
+    title: 'What you save stays on this phone',
+    message:
+      'No account, no adverts and no one tracking you. Anyone who opens Alcove here can see what you save, so you can add a PIN in Settings.',
+  },
+  {
+    scene: { name: 'path', hue: 'green' },
+    title: 'Take it all at your own pace',
+    message:
+      'You can skip anything. Read what you like when you feel ready, and leave the rest for another day. There’s no rush.',
+  },
+];
