@@ -10,3 +10,5 @@ export const ROUTINE_LABELS = {
 
 /** Each kind has one row in `routines`, whose id equals its kind. */
 export const ROUTINE_KINDS = Object.keys(ROUTINE_LABELS);
+
+export const DEFAULT_ROUTINE_KIND = 'morning';

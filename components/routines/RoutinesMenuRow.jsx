@@ -1,0 +1,22 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+
+import { openRoutines } from '@/components/routines/navigation';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { useDailyProgress } from '@/hooks/routines/useDailyProgress';
+
+export function RoutinesMenuRow() {
+  const progress = useDailyProgress();
+  return (
+    <MenuRow
+      icon={ListChecks}
+      hue="green"
+      title="Routines"
+      subtitle={
+        progress?.totalCount > 0
+          ? `${progress.doneCount} of ${progress.totalCount} done today`
+          : 'Checklists for your day and week'
+      }
+      onPress={() => openRoutines(progress?.nextItem?.routineId)}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { HeaderButton } from '@/components/navigation/HeaderButton';
+import { Screen } from '@/components/navigation/Screen';
+import { EmptyRoutine } from '@/components/routines/EmptyRoutine';
+import { RoutineChecklist } from '@/components/routines/RoutineChecklist';
+import { SortableRoutineList } from '@/components/routines/SortableRoutineList';
+import { ChipBar } from '@/components/ui/ChipBar';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ROUTINE_LABELS } from '@/constants/routines';
+import { useRoutineItems } from '@/hooks/routines/useRoutineItems';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { filterItemsByKind } from '@/lib/routines';
+
+const KIND_OPTIONS = Object.entries(ROUTINE_LABELS).map(([value, label]) => ({ value, label }));
+
+function KindPicker(props) {
+  const isCompact = useIsCompactLayout();
+  return (
+    <View className="px-4 pb-2.5">
+      {isCompact ? (
+        <ChipBar label="Routine" labels={ROUTINE_LABELS} {...props} />
+      ) : (
+        <SegmentedControl label="Routine" options={KIND_OPTIONS} {...props} />
+      )}
+    </View>
+  );
+}
+
+export function RoutinesScreen({ initialKind }) {
+  const [kind, setKind] = useState(initialKind);
+  const [isReordering, setIsReordering] = useState(false);
+  const today = useCurrentDate();
+  const itemsQuery = useRoutineItems(today);
+  const items = filterItemsByKind(itemsQuery.data ?? [], kind);
+
+  function selectKind(selectedKind) {
+    setKind(selectedKind);
+    setIsReordering(false);
+  }
+
+  function renderRoutine() {
+    if (items.length === 0) {
+      return <EmptyRoutine kind={kind} />;
+    }
+    if (isReordering) {
+      return <SortableRoutineList items={items} />;
+    }
+    return <RoutineChecklist key={kind} kind={kind} items={items} date={today} />;
+  }
+
+  const reorderButton = items.length > 1 && (
+    <HeaderButton
+      label={isReordering ? 'Done' : 'Reorder'}
+      onPress={() => setIsReordering(!isReordering)}
+    />
+  );
+
+  return (
+    <Screen title="Routines" headerRight={reorderButton}>
+      <KindPicker value={kind} onChange={selectKind} />
+      <QueryBoundary queries={[itemsQuery]}>{renderRoutine}</QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { openApp, pressButton } from '@/e2e/actions';
+import { expect, test } from '@/e2e/fixtures';
+
+const DRAG_STEP_COUNT = 30;
+
+async function dragItem(page, fromIndex, toIndex) {
+  const handles = page.getByTestId('drag-handle');
+  await handles.nth(fromIndex).hover();
+  const { x, y, width, height } = await handles.nth(toIndex).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: DRAG_STEP_COUNT });
+  await page.mouse.up();
+}
+
+test('a dragged routine item keeps its new position after a reload', async ({ page }) => {
+  await openApp(page, { path: '/routines' });
+  await pressButton(page, 'Reorder');
+
+  await dragItem(page, 0, 2);
+  // A row's position number changes only after the new order is committed.
+  await page.getByRole('listitem').filter({ hasText: '3Wash my face' }).waitFor();
+  await page.reload();
+
+  await expect(page.getByRole('checkbox')).toHaveText([
+    'Brush my teeth',
+    'Put on deodorant',
+    'Wash my face',
+    'Pack my bag',
+  ]);
+});

@@ -1,0 +1,28 @@
+import { getMillisecondsUntilNextTimeOfDay, getTimeOfDay } from '@/lib/timeOfDay';
+
+const HOUR_MS = 3_600_000;
+
+describe('getTimeOfDay', () => {
+  it.each([
+    ['00:00', 'night'],
+    ['04:59', 'night'],
+    ['05:00', 'morning'],
+    ['11:59', 'morning'],
+    ['12:00', 'afternoon'],
+    ['16:59', 'afternoon'],
+    ['17:00', 'evening'],
+    ['23:59', 'evening'],
+  ])('classifies %s as %s', (time, expectedTimeOfDay) => {
+    expect(getTimeOfDay(Date.parse(`2026-03-18T${time}`))).toBe(expectedTimeOfDay);
+  });
+});
+
+describe('getMillisecondsUntilNextTimeOfDay', () => {
+  it('counts to midnight in the evening', () => {
+    expect(getMillisecondsUntilNextTimeOfDay(Date.parse('2026-03-18T22:00'))).toBe(2 * HOUR_MS);
+  });
+
+  it('omits the hour that daylight saving time skips', () => {
+    expect(getMillisecondsUntilNextTimeOfDay(Date.parse('2026-03-29T00:00'))).toBe(4 * HOUR_MS);
+  });
+});
