@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { GuideCover } from '@/components/illustrations/covers/GuideCover';
 import { Screen } from '@/components/navigation/Screen';
 import { Card } from '@/components/ui/Card';
 import { CloseButton } from '@/components/ui/CloseButton';
@@ -18,7 +19,8 @@ export function TeacherCard({ onClose }) {
     <View className="absolute inset-0">
       <Screen title="Please read this" headerLeft={<CloseButton onPress={onClose} />}>
         <ScrollBody>
-          <Card hue="blue" className="grow justify-center p-6">
+          <Card hue="amber" className="grow items-center justify-center gap-6 p-6">
+            {!isCompactLayout && <GuideCover guideId="school" height={130} />}
             <Text variant={isCompactLayout ? 'title' : 'display'} className="text-center">
               {help.schoolHelp.teacherCard}
             </Text>
