@@ -17,14 +17,14 @@ export function CycleDiagram({ items }) {
 
   return (
     <View className="gap-2">
-      <View className="flex-row gap-3">
+      <View className="flex-row gap-5">
         <StageCaption item={period} stepNumber={1} />
         <StageCaption item={liningGrows} stepNumber={2} />
       </View>
       <View className="items-center">
         <CycleRing />
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row gap-5">
         <StageCaption item={liningReady} stepNumber={4} />
         <StageCaption item={eggReleased} stepNumber={3} />
       </View>

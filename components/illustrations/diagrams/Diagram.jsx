@@ -32,7 +32,7 @@ export function Diagram({ diagramId }) {
         accessible
         role="img"
         aria-label={textAlternative}
-        className="rounded-xl bg-background p-3"
+        className="-mx-2 -mb-2 rounded-xl bg-background p-3"
       >
         <DiagramComponent items={items} />
       </View>

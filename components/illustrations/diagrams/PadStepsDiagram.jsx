@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { G, Path, Rect } from 'react-native-svg';
 
-import { DiagramCaption } from '@/components/illustrations/diagrams/DiagramCaption';
-import { DiagramTile } from '@/components/illustrations/diagrams/DiagramTile';
+import { DiagramRow } from '@/components/illustrations/diagrams/DiagramRow';
 import { AMBER, PURPLE, WHITE } from '@/components/illustrations/palette';
 import { Pad } from '@/components/illustrations/parts/Pad';
 import { PantsGusset } from '@/components/illustrations/parts/PantsGusset';
@@ -52,14 +51,9 @@ export function PadStepsDiagram({ items }) {
   return (
     <View className="gap-3">
       {items.map((item, index) => (
-        <View key={item.id} className="flex-row items-center gap-3">
-          <DiagramTile hue="purple" size={88}>
-            {STEP_ILLUSTRATIONS[item.id]}
-          </DiagramTile>
-          <View className="flex-1">
-            <DiagramCaption item={item} stepNumber={index + 1} />
-          </View>
-        </View>
+        <DiagramRow key={item.id} item={item} hue="purple" stepNumber={index + 1}>
+          {STEP_ILLUSTRATIONS[item.id]}
+        </DiagramRow>
       ))}
     </View>
   );

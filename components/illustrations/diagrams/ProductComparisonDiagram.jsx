@@ -1,29 +1,24 @@
 import { View } from 'react-native';
 
-import { DiagramColumn } from '@/components/illustrations/diagrams/DiagramColumn';
+import { DiagramCell } from '@/components/illustrations/diagrams/DiagramCell';
 import { PURPLE, WHITE } from '@/components/illustrations/palette';
 import { Drop } from '@/components/illustrations/parts/Drop';
 import { MenstrualCup } from '@/components/illustrations/parts/MenstrualCup';
 import { Pad } from '@/components/illustrations/parts/Pad';
 import { Pants } from '@/components/illustrations/parts/Pants';
 import { Tampon } from '@/components/illustrations/parts/Tampon';
+import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useThemeColors } from '@/hooks/useThemeColors';
 
 function ProductGroup({ title, hue, children }) {
-  const colors = useThemeColors();
-
   return (
     <View className="gap-3">
-      <View
-        className="rounded-lg px-2 py-1.5"
-        style={{ backgroundColor: colors[`${hue}-surface`] }}
-      >
+      <Card hue={hue} className="p-1.5">
         <Text variant="caption" weight="semibold" color={hue} className="text-center">
           {title}
         </Text>
-      </View>
-      <View className="flex-row">{children}</View>
+      </Card>
+      <View className="flex-row flex-wrap gap-y-3">{children}</View>
     </View>
   );
 }
@@ -34,21 +29,21 @@ export function ProductComparisonDiagram({ items }) {
   return (
     <View className="gap-4">
       <ProductGroup title={itemsById.external.label} hue="purple">
-        <DiagramColumn item={itemsById.pad} hue="purple">
+        <DiagramCell item={itemsById.pad} hue="purple">
           <Pad transform="rotate(14) scale(1.1)" />
-        </DiagramColumn>
-        <DiagramColumn item={itemsById['period-pants']} hue="purple">
+        </DiagramCell>
+        <DiagramCell item={itemsById['period-pants']} hue="purple">
           <Pants color={PURPLE.base} trimColor={WHITE} />
           <Drop x={0} y={1} height={15} color={WHITE} />
-        </DiagramColumn>
+        </DiagramCell>
       </ProductGroup>
       <ProductGroup title={itemsById.internal.label} hue="teal">
-        <DiagramColumn item={itemsById.tampon} hue="teal">
+        <DiagramCell item={itemsById.tampon} hue="teal">
           <Tampon transform="rotate(14)" />
-        </DiagramColumn>
-        <DiagramColumn item={itemsById.cup} hue="teal">
+        </DiagramCell>
+        <DiagramCell item={itemsById.cup} hue="teal">
           <MenstrualCup />
-        </DiagramColumn>
+        </DiagramCell>
       </ProductGroup>
     </View>
   );

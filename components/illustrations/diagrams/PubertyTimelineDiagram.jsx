@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { G, Rect } from 'react-native-svg';
 
-import { DiagramCaption } from '@/components/illustrations/diagrams/DiagramCaption';
-import { DiagramTile } from '@/components/illustrations/diagrams/DiagramTile';
+import { DiagramRow } from '@/components/illustrations/diagrams/DiagramRow';
 import { AMBER, BLUE, GREEN, ORANGE, TEAL, WHITE } from '@/components/illustrations/palette';
 import { CalendarPage } from '@/components/illustrations/parts/CalendarPage';
 import { CropTop } from '@/components/illustrations/parts/CropTop';
@@ -52,13 +51,10 @@ export function PubertyTimelineDiagram({ items }) {
       {items.map((item, index) => (
         <View key={item.id} className="flex-row gap-2">
           <TimelineMarker isFirst={index === 0} isLast={index === items.length - 1} />
-          <View className="flex-1 flex-row items-center gap-3 py-2">
-            <DiagramTile hue="amber" size={56}>
+          <View className="flex-1 py-1.5">
+            <DiagramRow item={item} hue="teal">
               {STAGE_ILLUSTRATIONS[item.id]}
-            </DiagramTile>
-            <View className="flex-1">
-              <DiagramCaption item={item} />
-            </View>
+            </DiagramRow>
           </View>
         </View>
       ))}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { G, Rect } from 'react-native-svg';
 
-import { DiagramColumn } from '@/components/illustrations/diagrams/DiagramColumn';
+import { DiagramCell } from '@/components/illustrations/diagrams/DiagramCell';
 import { BLUE, PURPLE, TEAL, WHITE } from '@/components/illustrations/palette';
 import { Pad } from '@/components/illustrations/parts/Pad';
 import { Pants } from '@/components/illustrations/parts/Pants';
@@ -33,9 +33,9 @@ export function SchoolKitDiagram({ items }) {
   return (
     <View className="flex-row flex-wrap gap-y-4">
       {items.map((item) => (
-        <DiagramColumn key={item.id} item={item} hue="amber">
+        <DiagramCell key={item.id} item={item} hue="amber">
           {ITEM_ILLUSTRATIONS[item.id]}
-        </DiagramColumn>
+        </DiagramCell>
       ))}
     </View>
   );
