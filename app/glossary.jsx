@@ -1,28 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
 
 import { GlossaryList } from '@/components/glossary/GlossaryList';
 import { GlossarySearchResults } from '@/components/glossary/GlossarySearchResults';
+import { GetHelpButton } from '@/components/navigation/GetHelpButton';
 import { Screen } from '@/components/navigation/Screen';
-import { SearchField } from '@/components/ui/SearchField';
+import { SearchableBody } from '@/components/search/SearchableBody';
 import { findGlossaryEntry } from '@/lib/learn/glossary';
 
 export default function GlossaryRoute() {
   const { termId } = useLocalSearchParams();
-  const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
-
   return (
-    <Screen title="Glossary">
-      <View className="px-4 pb-2.5">
-        <SearchField label="Search for a word" value={searchText} onChangeText={setSearchText} />
-      </View>
-      {query === '' ? (
+    <Screen title="Glossary" headerRight={<GetHelpButton />}>
+      <SearchableBody label="Search for a word" ResultsComponent={GlossarySearchResults}>
         <GlossaryList pinnedEntry={findGlossaryEntry(termId)} />
-      ) : (
-        <GlossarySearchResults query={query} />
-      )}
+      </SearchableBody>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import * as Accordion from '@rn-primitives/accordion';
 import Heart from 'lucide-react-native/icons/heart';
 import { useMemo, useState } from 'react';
 
+import { DefinitionSheet } from '@/components/glossary/DefinitionSheet';
 import { GlossaryLink } from '@/components/glossary/GlossaryLink';
 import { GuideSection } from '@/components/guides/GuideSection';
 import { WarningSigns } from '@/components/guides/WarningSigns';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import glossary from '@/content/glossary.json';
 import { linkGlossaryTerms } from '@/lib/learn/glossaryLinks';
 import { getGuideTexts } from '@/lib/learn/guideText';
-import { DefinitionSheet } from '@/components/glossary/DefinitionSheet';
 
 const TRUNCATED_SECTION_COUNT = 2;
 

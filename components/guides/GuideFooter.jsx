@@ -6,11 +6,12 @@ import { RelatedQuestions } from '@/components/guides/RelatedQuestions';
 import { SourceList } from '@/components/learn/SourceList';
 import { CheckIndicator } from '@/components/ui/CheckIndicator';
 import { Footnote } from '@/components/ui/Footnote';
-import { Heading } from '@/components/ui/Heading';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { RowLabel } from '@/components/ui/RowLabel';
+import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { EDUCATION_NOTICE } from '@/constants/notices';
+import { QUIZ_QUESTION_COUNT } from '@/constants/quiz';
 import { useIsGuideRead } from '@/hooks/learn/useGuideProgress';
 
 function ReadCheckbox({ guideId, onChange }) {
@@ -30,18 +31,17 @@ function ReadCheckbox({ guideId, onChange }) {
 
 export function GuideFooter({ guide, onReadChange, onLayout }) {
   return (
-    <View onLayout={onLayout} className="gap-2.5">
-      <Heading variant="heading" className="pt-4">
-        You’ve reached the end
-      </Heading>
-      <ReadCheckbox guideId={guide.id} onChange={onReadChange} />
-      <MenuRow
-        icon={Lightbulb}
-        hue="amber"
-        title="Try the quiz"
-        subtitle="10 questions on this guide"
-        onPress={() => router.navigate(`/quiz?guideId=${guide.id}`)}
-      />
+    <View onLayout={onLayout} className="gap-2.5 pt-2">
+      <Section title="You’ve reached the end">
+        <ReadCheckbox guideId={guide.id} onChange={onReadChange} />
+        <MenuRow
+          icon={Lightbulb}
+          hue="amber"
+          title="Try the quiz"
+          subtitle={`${QUIZ_QUESTION_COUNT} questions on this guide`}
+          onPress={() => router.navigate(`/quiz?guideId=${guide.id}`)}
+        />
+      </Section>
       <RelatedQuestions guideId={guide.id} />
       <SourceList sourceIds={guide.sourceIds} />
       <Footnote>{EDUCATION_NOTICE}</Footnote>

@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 function SectionHeader({ heading }) {
   const { isExpanded } = Accordion.useItemContext();
   return (
-    <Accordion.Header aria-level={2}>
+    <Accordion.Header role="heading" aria-level={2}>
       <Accordion.Trigger asChild>
         <Touchable className="flex-row items-center gap-3 px-4 py-3">
           <Text variant="reading" weight="semibold" className="flex-1">

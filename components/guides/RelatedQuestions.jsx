@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { CheckerRow } from '@/components/checker/CheckerRow';
 import { Button } from '@/components/ui/Button';
-import { Heading } from '@/components/ui/Heading';
+import { Section } from '@/components/ui/Section';
 import { CHECKER_ITEMS } from '@/content/checker';
 import { formatCount } from '@/lib/format';
 
@@ -15,10 +15,7 @@ export function RelatedQuestions({ guideId }) {
   const hiddenCount = items.length - visibleItems.length;
 
   return (
-    <>
-      <Heading variant="heading" className="pt-4">
-        Is it normal?
-      </Heading>
+    <Section title="Questions people ask">
       {visibleItems.map((item) => (
         <CheckerRow key={item.id} item={item} />
       ))}
@@ -29,6 +26,6 @@ export function RelatedQuestions({ guideId }) {
           onPress={() => setIsExpanded(true)}
         />
       )}
-    </>
+    </Section>
   );
 }

@@ -12,13 +12,15 @@ export function SourceList({ sourceIds }) {
     <TitledCard title="Sources">
       <View role="list" className="gap-2.5 p-4">
         {groupSourcesByPublisher(sources).map(({ publisher, titles }) => (
-          <View key={publisher} accessible role="listitem">
+          <View key={publisher} accessible role="listitem" className="gap-0.5">
             <Text variant="caption" weight="semibold">
               {publisher}
             </Text>
-            <Text variant="caption" color="muted-foreground">
-              {titles.join(' · ')}
-            </Text>
+            {titles.map((title) => (
+              <Text key={title} variant="caption" color="muted-foreground">
+                {title}
+              </Text>
+            ))}
           </View>
         ))}
       </View>

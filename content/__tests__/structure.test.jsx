@@ -24,7 +24,8 @@ import { getGuideTexts } from '@/lib/learn/guideText';
 const CONTENT_DIRECTORY = path.join(__dirname, '..');
 const FILE_PATHS = fs
   .readdirSync(CONTENT_DIRECTORY, { recursive: true })
-  .filter((filePath) => filePath.endsWith('.json'));
+  .filter((filePath) => filePath.endsWith('.json'))
+  .map((filePath) => filePath.replaceAll(path.sep, '/'));
 
 const COLLECTIONS = {
   affirmations,
@@ -45,6 +46,10 @@ function loadContentFile(filePath) {
   return require(path.join(CONTENT_DIRECTORY, filePath));
 }
 
+function getSchema(filePath) {
+  return CONTENT_SCHEMAS[filePath] ?? CONTENT_SCHEMAS[path.dirname(filePath)];
+}
+
 function getIds(items) {
   return items.map((item) => item.id);
 }
@@ -55,9 +60,7 @@ function findDuplicates(values) {
 
 describe('files', () => {
   it.each(FILE_PATHS)('%s matches its schema', (filePath) => {
-    const [entryName] = filePath.split(path.sep);
-
-    const { error } = CONTENT_SCHEMAS[entryName].safeParse(loadContentFile(filePath));
+    const { error } = getSchema(filePath).safeParse(loadContentFile(filePath));
 
     expect(error).toBeUndefined();
   });

@@ -5,9 +5,18 @@ export function findGlossaryEntry(termId) {
   return glossary.find((entry) => entry.id === termId);
 }
 
-/** Returns the glossary entries that match `query`, best first. */
+/**
+ * Returns `[{ type, id }]`: the terms that start with `query`, then ranked matches, then any keyword
+ * matches that the result limit of `searchContent` dropped.
+ */
 export function searchGlossary(query) {
-  return searchContent(query)
-    .filter((result) => result.type === 'glossary')
-    .map((result) => findGlossaryEntry(result.id));
+  const prefix = query.trim().toLowerCase();
+  const hasPrefix = (text) => text.toLowerCase().startsWith(prefix);
+  const matches = [
+    ...glossary.filter((entry) => hasPrefix(entry.term)),
+    ...searchContent(query).filter((result) => result.type === 'glossary'),
+    ...glossary.filter((entry) => entry.keywords.some(hasPrefix)),
+  ];
+  const termIds = new Set(matches.map((match) => match.id));
+  return [...termIds].map((id) => ({ type: 'glossary', id }));
 }
