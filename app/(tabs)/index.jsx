@@ -8,22 +8,24 @@ import { ReadNextWidget } from '@/components/widgets/ReadNextWidget';
 import { RoutinesWidget } from '@/components/widgets/RoutinesWidget';
 import { useCharacter } from '@/hooks/character/useCharacter';
 import { useHasActivity } from '@/hooks/home/useHasActivity';
+import { useDailyProgress } from '@/hooks/routines/useDailyProgress';
 
 export default function HomeRoute() {
   const characterQuery = useCharacter();
   const activityQuery = useHasActivity();
+  const progressQuery = useDailyProgress();
 
   return (
     <TabScreen title="Home">
       <ScrollBody>
-        <QueryBoundary queries={[characterQuery, activityQuery]}>
-          {(character, hasActivity) => (
+        <QueryBoundary queries={[characterQuery, activityQuery, progressQuery]}>
+          {(character, hasActivity, progress) => (
             <>
               <GreetingWidget character={character} />
               {!hasActivity && <ReadNextWidget isFirstUse />}
               <MoodWidget />
               <EstimateWidget />
-              <RoutinesWidget />
+              <RoutinesWidget progress={progress} />
               {hasActivity && <ReadNextWidget />}
             </>
           )}

@@ -8,6 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 const HORIZONTAL_PADDING = 24;
+const CONTENT_STYLE = {
+  flexGrow: 1,
+  justifyContent: 'center',
+  paddingHorizontal: HORIZONTAL_PADDING,
+};
+
 // The approximate height of the system bars, header, text and footer at the default text size.
 const RESERVED_HEIGHT = 520;
 const MIN_ILLUSTRATION_HEIGHT = 110;
@@ -33,10 +39,7 @@ export function WelcomeCard({ scene, title, message }) {
   const illustrationHeight = getIllustrationHeight(height);
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      contentContainerStyle={{ paddingHorizontal: HORIZONTAL_PADDING }}
-    >
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={CONTENT_STYLE}>
       {scene ? (
         <ScenePanel {...scene} height={illustrationHeight} />
       ) : (

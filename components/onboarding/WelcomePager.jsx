@@ -20,11 +20,18 @@ export function WelcomePager({ cardIndex, onNext, onPrevious }) {
     transform: [{ translateX: -width * cardIndex }],
   };
 
+  function handleSwipeEnd({ translationX }, isSuccessful) {
+    if (isSuccessful) {
+      const showAdjacentCard = translationX < 0 ? onNext : onPrevious;
+      showAdjacentCard();
+    }
+  }
+
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
     .failOffsetY([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
-    .onEnd(({ translationX }) => (translationX < 0 ? onNext() : onPrevious()));
+    .onEnd(handleSwipeEnd);
 
   return (
     <GestureDetector gesture={swipeGesture}>

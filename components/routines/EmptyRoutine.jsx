@@ -10,22 +10,22 @@ const EMPTY_STATES = {
   morning: {
     scene: 'checklist',
     title: 'Start the day your way',
-    message: 'List a few small things that help you feel ready.',
+    message: 'List a few small things that help you feel ready for the day.',
   },
   evening: {
     scene: 'checklist',
     title: 'Wind down for bed',
-    message: 'List a few small things that help you rest.',
+    message: 'List a few small things that help you feel calm and sleepy.',
   },
   period_day: {
     scene: 'calendar',
     title: 'Extra care for period days',
-    message: 'List what helps you feel comfy and prepared.',
+    message: 'List what helps you feel comfy and prepared when you have your period.',
   },
   weekly: {
     scene: 'planner',
     title: 'Just once a week',
-    message: 'List the things that don’t need doing every day.',
+    message: 'List the things that matter but don’t need doing every single day.',
   },
 };
 

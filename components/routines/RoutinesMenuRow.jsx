@@ -5,7 +5,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { useDailyProgress } from '@/hooks/routines/useDailyProgress';
 
 export function RoutinesMenuRow() {
-  const progress = useDailyProgress();
+  const { data: progress } = useDailyProgress();
   return (
     <MenuRow
       icon={ListChecks}

@@ -5,7 +5,6 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { ROUTINE_LABELS } from '@/constants/routines';
-import { useDailyProgress } from '@/hooks/routines/useDailyProgress';
 
 function formatRoutineProgress({ kind, doneCount, totalCount }) {
   return `${ROUTINE_LABELS[kind]} ${doneCount} of ${totalCount}`;
@@ -31,11 +30,8 @@ function ProgressRow({ doneCount, totalCount, routines, nextItem }) {
   );
 }
 
-export function RoutinesWidget() {
-  const progress = useDailyProgress();
-  if (progress === null) {
-    return null;
-  }
+/** `progress` is the data of `useDailyProgress`. */
+export function RoutinesWidget({ progress }) {
   return (
     <TitledCard title="Today’s routines">
       {progress.totalCount > 0 ? (

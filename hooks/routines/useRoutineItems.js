@@ -6,11 +6,12 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 const ROUTINE_ITEMS_KEY = ['routineItems'];
 
-export function useRoutineItems(date) {
+/** Reads the items of every routine as of `date`. `select` optionally transforms them. */
+export function useRoutineItems(date, select) {
   return useDatabaseQuery(
     [...ROUTINE_ITEMS_KEY, 'list', date],
     (sql) => repository.listRoutineItems(sql, date),
-    { placeholderData: keepPreviousData },
+    { placeholderData: keepPreviousData, select },
   );
 }
 
