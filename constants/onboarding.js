@@ -9,12 +9,12 @@ export const WELCOME_CARDS = [
     scene: { name: 'padlock', hue: 'blue' },
     title: 'What you save stays on this phone',
     message:
-      'No account, no adverts and no tracking. Anyone who opens Alcove here can see what you save. To keep it private, add a PIN in Settings.',
+      'No account, no adverts, no tracking. Anyone who opens Alcove here can see what you save. You can lock it with a PIN in Settings.',
   },
   {
     scene: { name: 'path', hue: 'green' },
     title: 'Go at your own pace, in your own way',
     message:
-      'You can skip anything. Read what you like when you feel ready, and leave the rest for another day. There’s no rush, and no right order to do things in.',
+      'You can skip anything. Read what you like when you feel ready, and leave the rest for another day. There’s no rush, and no right order.',
   },
 ];
