@@ -39,7 +39,7 @@ function EnabledLockSettings() {
         scene="padlock"
         hue="green"
         title="App lock is on"
-        message="Alcove checks that it’s you each time it opens."
+        message="Every time Alcove opens, it checks that it’s really you first."
       />
       <RowGroup>
         {biometricType && <BiometricsSwitch biometricType={biometricType} />}

@@ -5,7 +5,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useConfirmation } from '@/context/ConfirmationProvider';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useSettingsStore } from '@/stores/settingsStore';
 
@@ -20,7 +19,6 @@ export function BiometricsSwitch({ biometricType }) {
   const isEnabled = useSettingsStore((settings) => settings.biometrics);
   const updateSettings = useUpdateSettings();
   const requestConfirmation = useConfirmation();
-  const isCompactLayout = useIsCompactLayout();
 
   const [toggleBiometrics] = useAsyncAction(async () => {
     if (isEnabled) {
@@ -32,7 +30,7 @@ export function BiometricsSwitch({ biometricType }) {
 
   return (
     <SwitchRow
-      leading={!isCompactLayout && <IconTile icon={BIOMETRIC_ICONS[biometricType]} hue="purple" />}
+      leading={<IconTile icon={BIOMETRIC_ICONS[biometricType]} hue="purple" />}
       title="Quick unlock"
       subtitle={`Use your ${biometricType}`}
       value={isEnabled}

@@ -19,7 +19,7 @@ function stopPropagation(event) {
 
 /**
  * Mounts `children` on the first unlock. After that it only hides them, so that drafts and scroll
- * positions survive. `display: none` would destroy the native views and their scroll positions.
+ * positions survive. `display: none` can destroy the native views and their scroll positions.
  */
 function PrivateContent({ isLocked, children }) {
   const [hasUnlocked, setHasUnlocked] = useState(!isLocked);

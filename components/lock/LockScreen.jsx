@@ -8,10 +8,18 @@ import {
   PinReadErrorScreen,
 } from '@/components/lock/PinRecoveryScreens';
 import { UnlockScreen } from '@/components/lock/UnlockScreen';
+import { useBackgroundListener } from '@/hooks/lock/useBackgroundListener';
 import { useBiometricUnlock } from '@/hooks/lock/useBiometricUnlock';
 import { useDismissNativeViews } from '@/hooks/lock/useDismissNativeViews';
 import { usePinStatus } from '@/hooks/lock/usePinStatus';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+
+/** Remounts in the background, so that the next person cannot see which topics were expanded. */
+function ResettingHelpScreen({ onBack }) {
+  const [backgroundCount, setBackgroundCount] = useState(0);
+  useBackgroundListener(() => setBackgroundCount(backgroundCount + 1));
+  return <HelpScreen key={backgroundCount} onBack={onBack} />;
+}
 
 /** Chooses among the screens that are open to anyone. None of them uses the router. */
 export function LockScreen() {
@@ -29,10 +37,16 @@ export function LockScreen() {
   useHardwareBack(() => BackHandler.exitApp());
 
   if (screenName === 'help') {
-    return <HelpScreen onBack={showUnlock} />;
+    return <ResettingHelpScreen onBack={showUnlock} />;
   }
   if (screenName === 'forgotPin') {
-    return <ForgotPinScreen onBack={showUnlock} onGetHelp={showHelp} />;
+    return (
+      <ForgotPinScreen
+        biometricType={biometricUnlock?.type}
+        onBack={showUnlock}
+        onGetHelp={showHelp}
+      />
+    );
   }
   if (isError) {
     return <PinReadErrorScreen onRetry={() => refetch()} onGetHelp={showHelp} />;

@@ -21,7 +21,7 @@ export function NewPinEntry({ onConfirmed }) {
       <PinEntry
         title="Choose a PIN"
         hint="Pick 4 numbers you’ll remember"
-        errorMessage={hasMismatch ? 'Those didn’t match. Let’s start again.' : null}
+        errorMessage={hasMismatch ? 'Those didn’t match. Try again.' : null}
         onComplete={setFirstPin}
       />
     );

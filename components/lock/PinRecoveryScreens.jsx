@@ -1,6 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
+import { BIOMETRIC_ICONS } from '@/components/lock/biometricIcons';
 import { BackButton } from '@/components/navigation/BackButton';
 import { HeaderButton } from '@/components/navigation/HeaderButton';
 import { Screen } from '@/components/navigation/Screen';
@@ -15,7 +16,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 const REINSTALL_STEPS = [
   'Delete Alcove from this phone. This also deletes everything you saved in it.',
-  'Install Alcove again. It will open with no PIN.',
+  'Install Alcove again. It will open without asking for a PIN.',
   'If you have an export file, you can restore your things from it.',
 ];
 
@@ -38,7 +39,7 @@ function ReinstallSteps() {
   );
 }
 
-export function ForgotPinScreen({ onBack, onGetHelp }) {
+export function ForgotPinScreen({ biometricType, onBack, onGetHelp }) {
   useHardwareBack(onBack);
   return (
     <RecoveryLayout headerLeft={<BackButton onPress={onBack} />} onGetHelp={onGetHelp}>
@@ -46,11 +47,19 @@ export function ForgotPinScreen({ onBack, onGetHelp }) {
         scene="padlock"
         hue="blue"
         title="Forgot your PIN?"
-        message="It happens. Nobody can look it up or reset it, so the only way to clear the lock is to reinstall Alcove."
+        message="It happens to everyone. A PIN can’t be looked up or reset, so the only way to clear the lock is to reinstall Alcove."
       />
       <Callout hue="green" icon={Lightbulb} title="Take your time">
         <Text>It might come back to you. Wrong guesses never delete anything.</Text>
       </Callout>
+      {biometricType && (
+        <Callout hue="purple" icon={BIOMETRIC_ICONS[biometricType]} title="Save your things first">
+          <Text>
+            You can still unlock with your {biometricType}. Then choose Export data in Settings,
+            before you reinstall.
+          </Text>
+        </Callout>
+      )}
       <ReinstallSteps />
     </RecoveryLayout>
   );

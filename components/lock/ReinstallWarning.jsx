@@ -8,7 +8,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 
 const PIN_TIPS = [
   'Easy for you to remember',
-  'Hard to guess, so not your birthday or 1234',
+  'Hard for others to guess, so not your birthday or 1234',
   'Different from the phone’s own passcode',
 ];
 

@@ -129,6 +129,16 @@ describe('screens that need no PIN', () => {
     expect(screen.getByText('Childline')).toBeOnTheScreen();
   });
 
+  it('collapses an expanded help topic in the background', async () => {
+    await renderLockedApp();
+    await pressButton('Get help');
+    await pressButton(/Help at school/);
+
+    await backgroundAndResumeApp();
+
+    expect(screen.getByRole('button', { name: /Help at school/ })).toBeCollapsed();
+  });
+
   it('keeps Get help open while the user leaves to dial a number', async () => {
     await renderLockedApp();
     await pressButton('Get help');
@@ -271,6 +281,16 @@ describe('biometric unlock', () => {
     await enterPin('2580');
 
     expect(queryHomeTab()).toBeOnTheScreen();
+  });
+
+  it('suggests an export before reinstalling for a forgotten PIN', async () => {
+    await renderWithFaceEnrolled();
+
+    await pressButton('Forgot PIN?');
+
+    expect(
+      screen.getByText(/still unlock with your face. Then choose Export data/),
+    ).toBeOnTheScreen();
   });
 
   it('removes its key once nothing is enrolled', async () => {

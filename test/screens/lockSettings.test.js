@@ -43,7 +43,7 @@ describe('setting a PIN', () => {
 
     await enterNewPin('2580', '2581');
 
-    expect(screen.getByText('Those didn’t match. Let’s start again.')).toBeOnTheScreen();
+    expect(screen.getByText('Those didn’t match. Try again.')).toBeOnTheScreen();
   });
 
   it('shows an error when the setting cannot be saved', async () => {
