@@ -7,14 +7,13 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /** The top card of the deck, over two blank cards. `entry` is an element of myths.json. */
 export function MythCard({ entry, isFlipped, onFlip, onSwipe }) {
-  const label = isFlipped ? `Fact: ${entry.fact}` : `Myth, not true: ${entry.myth}`;
-  useAnnouncement(label);
+  useAnnouncement(isFlipped ? `Fact: ${entry.fact}` : `Myth, not true: ${entry.myth}`);
 
   return (
     <View className="grow pb-4">
       <View className="absolute inset-x-7 bottom-0 top-8 rounded-card bg-card" />
       <View className="absolute inset-x-3.5 bottom-2 top-4 rounded-card bg-border" />
-      <SwipeableCard key={entry.id} label={label} onPress={onFlip} onSwipe={onSwipe}>
+      <SwipeableCard key={entry.id} onPress={onFlip} onSwipe={onSwipe}>
         <FlipCard
           isFlipped={isFlipped}
           front={<MythFace entry={entry} />}

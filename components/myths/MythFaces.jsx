@@ -33,7 +33,7 @@ function FaceLayout({ hue, header, hint, children }) {
     <Card hue={hue} className="grow gap-4">
       {header}
       <View className="grow items-center justify-center gap-4 px-1">{children}</View>
-      <Text variant="caption" weight="semibold" color={hue} className="text-center">
+      <Text aria-hidden variant="caption" weight="semibold" color={hue} className="text-center">
         {hint}
       </Text>
     </Card>

@@ -17,7 +17,7 @@ const TIMING_CONFIG = { duration: 180 };
  * Follows a horizontal drag, leaves the window, and then calls `onSwipe` with 1 (left) or -1 (right).
  * Under reduced motion it does not move. The caller must give the next card a new `key`.
  */
-export function SwipeableCard({ label, onPress, onSwipe, children }) {
+export function SwipeableCard({ onPress, onSwipe, children }) {
   const { isMotionReduced } = useAppTheme();
   const exitDistance = useWindowDimensions().width * EXIT_DISTANCE_RATIO;
   const translateX = useSharedValue(0);
@@ -59,7 +59,7 @@ export function SwipeableCard({ label, onPress, onSwipe, children }) {
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <Animated.View style={[styles.card, dragStyle]}>
-        <Touchable aria-label={label} onPress={handlePress} className="grow active:opacity-95">
+        <Touchable onPress={handlePress} className="grow active:opacity-95">
           {children}
         </Touchable>
       </Animated.View>

@@ -37,7 +37,7 @@ export function QuizOption({ letter, text, status, onPress }) {
 
   return (
     <Touchable
-      aria-label={text + labelSuffix}
+      aria-label={`${letter}. ${text}${labelSuffix}`}
       disabled={status !== 'selectable'}
       onPress={onPress}
       className={mergeClassNames(
@@ -46,7 +46,6 @@ export function QuizOption({ letter, text, status, onPress }) {
       )}
     >
       <View
-        aria-hidden
         className={mergeClassNames(
           'h-9 w-8 items-center justify-center rounded-b-lg rounded-t-2xl bg-background pt-0.5',
           markerClassName,

@@ -7,7 +7,8 @@ const GUIDE_QUIZ_PATH = '/quiz?guideId=skin';
 async function answerQuestion(page, { isCorrect }) {
   const prompt = await page.getByRole('heading', { level: 2 }).textContent();
   const { options, correctIndex } = SKIN_QUESTIONS.find((question) => question.prompt === prompt);
-  await pressButton(page, options.at(isCorrect ? correctIndex : correctIndex - 1));
+  const option = options.at(isCorrect ? correctIndex : correctIndex - 1);
+  await page.getByText(option, { exact: true }).click();
 }
 
 async function finishQuiz(page, score) {
