@@ -1,0 +1,3 @@
+export function buildStudyTask(overrides) {
+  return { title: 'Fractions', subject: null, due: null, done: false, ...overrides };
+}
