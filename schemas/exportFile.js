@@ -3,6 +3,8 @@
 
 import { z } from 'zod/v3';
 
+import { DEFAULT_CHARACTER } from '@/constants/character';
+import { QUIZ_QUESTION_COUNT } from '@/constants/quiz';
 import { ROUTINE_KINDS } from '@/constants/routines';
 import { TEXT_SCALE_FACTORS } from '@/constants/theme';
 import { TABLE_NAMES } from '@/constants/userData';
@@ -20,8 +22,18 @@ const COUNTRY_CODE_PATTERN = /^[A-Z]{2}$/;
 
 const idSchema = z.string().min(1);
 const singletonIdSchema = z.literal(1);
-const timestampSchema = z.string().datetime();
 const plannedMinutesSchema = z.number().int().positive().safe();
+// Queries compare timestamps as text, so every timestamp is converted to the same UTC format.
+const timestampSchema = z
+  .string()
+  .datetime({ offset: true })
+  .pipe(z.coerce.date())
+  .transform((date) => date.toISOString());
+
+// An option that this release lacks becomes the default, because the character form cannot save it.
+function createCharacterOptionSchema(columnName) {
+  return idSchema.pipe(characterSchema.shape[columnName].catch(DEFAULT_CHARACTER[columnName]));
+}
 
 export const RECORD_SCHEMAS = {
   settings: z.object({
@@ -39,11 +51,11 @@ export const RECORD_SCHEMAS = {
   }),
   character: characterSchema.extend({
     id: singletonIdSchema,
-    skinTone: idSchema,
-    hairStyle: idSchema,
-    hairColour: idSchema,
-    outfit: idSchema,
-    accessory: idSchema,
+    skinTone: createCharacterOptionSchema('skinTone'),
+    hairStyle: createCharacterOptionSchema('hairStyle'),
+    hairColour: createCharacterOptionSchema('hairColour'),
+    outfit: createCharacterOptionSchema('outfit'),
+    accessory: createCharacterOptionSchema('accessory'),
   }),
   // `innerType` omits the date order refinement, which validateConstraints applies.
   periods: periodSchema.innerType().extend({ id: idSchema, createdAt: timestampSchema }),
@@ -56,7 +68,7 @@ export const RECORD_SCHEMAS = {
   quizAttempts: z.object({
     id: idSchema,
     guideId: idSchema.nullable(),
-    score: z.number().int().min(0).max(10),
+    score: z.number().int().min(0).max(QUIZ_QUESTION_COUNT),
     takenAt: timestampSchema,
   }),
   questions: questionSchema.extend({
@@ -95,11 +107,9 @@ export const RECORD_SCHEMAS = {
   }),
 };
 
-/** The part of the format that is the same in every version. */
-export const exportHeaderSchema = z.object({ schemaVersion: z.number().int().positive() });
-
 /** The top level of the file. It does not validate the records. */
-export const exportRootSchema = exportHeaderSchema.extend({
+export const exportRootSchema = z.object({
+  schemaVersion: z.number().int().positive(),
   exportedAt: timestampSchema,
   ...Object.fromEntries(TABLE_NAMES.map((tableName) => [tableName, z.custom(Array.isArray)])),
   settings: z.tuple([z.unknown()]),

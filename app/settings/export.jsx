@@ -21,7 +21,7 @@ export default function ExportRoute() {
         />
         <Callout hue="amber" icon={Eye} title="Anyone with the file can read it">
           <Text>
-            That means your notes too. Your PIN doesn’t lock the file, so keep it somewhere private.
+            That means your notes too. A PIN doesn’t lock the file, so keep it somewhere private.
           </Text>
         </Callout>
         <ExportButton />

@@ -9,7 +9,8 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 export function ExportButton() {
   const shareExport = useShareExport();
   const [startExport, isExporting] = useAsyncAction(shareExport, {
-    onError: () => showErrorToast('Couldn’t export. Check the phone has free space, then try again.'),
+    onError: () =>
+      showErrorToast('Couldn’t export. Check the phone has free space, then try again.'),
   });
 
   return (

@@ -16,7 +16,8 @@ const REPLACEMENT_CONFIRMATION = {
 
 const ONBOARDING_CONFIRMATION = {
   title: 'Start with this file?',
-  description: 'Alcove will open with everything in it. You can set a PIN again in Settings.',
+  description:
+    'Alcove will open with everything in it. If you had a PIN, set it again in Settings.',
   confirmLabel: 'Restore',
 };
 
@@ -34,7 +35,9 @@ export function RestoreButton({ recordsByTable }) {
   );
 
   async function confirmAndRestore() {
-    if (await requestConfirmation(isOnboarded ? REPLACEMENT_CONFIRMATION : ONBOARDING_CONFIRMATION)) {
+    if (
+      await requestConfirmation(isOnboarded ? REPLACEMENT_CONFIRMATION : ONBOARDING_CONFIRMATION)
+    ) {
       await startRestore();
     }
   }
@@ -46,6 +49,7 @@ export function RestoreButton({ recordsByTable }) {
       isBusy={isRestoring}
       disabled={isRestoring}
       onPress={confirmAndRestore}
+      className="flex-1"
     />
   );
 }

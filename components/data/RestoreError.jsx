@@ -3,13 +3,12 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-/** `children` is the button that opens the file picker. */
-export function RestoreError({ message, children }) {
+export function RestoreError({ message, pickerButton }) {
   useAnnouncement(message);
   return (
     <ScrollBody>
       <EmptyState scene="repair" title="Couldn’t use that file" message={message}>
-        {children}
+        {pickerButton}
         <Text variant="caption" color="muted-foreground" className="mt-1 text-center">
           Nothing in Alcove has changed.
         </Text>

@@ -37,10 +37,10 @@ export function RestoreFlow() {
   );
 
   if (selection === null) {
-    return <RestoreInstructions>{pickerButton}</RestoreInstructions>;
+    return <RestoreInstructions pickerButton={pickerButton} />;
   }
   if (selection.errorMessage) {
-    return <RestoreError message={selection.errorMessage}>{pickerButton}</RestoreError>;
+    return <RestoreError message={selection.errorMessage} pickerButton={pickerButton} />;
   }
-  return <RestorePreview exportContent={selection.exportContent}>{pickerButton}</RestorePreview>;
+  return <RestorePreview exportContent={selection.exportContent} pickerButton={pickerButton} />;
 }

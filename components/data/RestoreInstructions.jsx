@@ -12,8 +12,7 @@ const STEPS = [
   'Choose it here, and check what’s inside.',
 ];
 
-/** `children` is the button that opens the file picker. */
-export function RestoreInstructions({ children }) {
+export function RestoreInstructions({ pickerButton }) {
   return (
     <ScrollBody>
       <ArchiveBanner
@@ -25,8 +24,10 @@ export function RestoreInstructions({ children }) {
           <BulletList items={STEPS} isOrdered variant="body" />
         </View>
       </TitledCard>
-      {children}
-      <Footnote>Restoring replaces what’s in Alcove now. Nothing changes until you say so.</Footnote>
+      {pickerButton}
+      <Footnote>
+        Restoring replaces what’s in Alcove now. Nothing changes until you say so.
+      </Footnote>
     </ScrollBody>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ExportContentsCard } from '@/components/data/ExportContentsCard';
 import { RestoreButton } from '@/components/data/RestoreButton';
 import { CharacterPortrait } from '@/components/illustrations/character/CharacterPortrait';
+import { ScreenFooter } from '@/components/navigation/ScreenFooter';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Heading } from '@/components/ui/Heading';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -15,25 +16,31 @@ function countRecords(recordsByTable) {
   );
 }
 
-/** `children` is the button that opens the file picker. */
-export function RestorePreview({ exportContent, children }) {
+export function RestorePreview({ exportContent, pickerButton }) {
   const { exportedAt, recordsByTable } = exportContent;
   const [character] = recordsByTable.character;
 
   return (
-    <ScrollBody>
-      <GradientCard hues={['blue', 'purple']} className="flex-row items-center gap-4">
-        <CharacterPortrait character={character} width={70} />
-        <View className="flex-1 gap-0.5">
-          <Heading variant="heading">
-            {character.nickname ? `${character.nickname}’s things` : 'Your things'}
-          </Heading>
-          <Text>Exported on {formatIsoString(exportedAt, "d MMMM yyyy 'at' HH:mm")}</Text>
-        </View>
-      </GradientCard>
-      <ExportContentsCard recordCounts={countRecords(recordsByTable)} />
-      <RestoreButton recordsByTable={recordsByTable} />
-      {children}
-    </ScrollBody>
+    <>
+      <ScrollBody>
+        <GradientCard hues={['blue', 'purple']} className="flex-row items-center gap-4">
+          <CharacterPortrait character={character} width={70} />
+          <View className="flex-1">
+            <Heading variant="heading">
+              {character.nickname ? `${character.nickname}’s things` : 'Your things'}
+            </Heading>
+            <Text variant="caption" color="muted-foreground" className="mt-1">
+              Exported on
+            </Text>
+            <Text weight="medium">{formatIsoString(exportedAt, "d MMMM yyyy 'at' HH:mm")}</Text>
+          </View>
+        </GradientCard>
+        <ExportContentsCard recordCounts={countRecords(recordsByTable)} />
+        {pickerButton}
+      </ScrollBody>
+      <ScreenFooter>
+        <RestoreButton recordsByTable={recordsByTable} />
+      </ScreenFooter>
+    </>
   );
 }

@@ -35,7 +35,10 @@ function normalizeRoutineIds({ routines, routineItems }) {
   const kindsById = new Map(routines.map(({ id, kind }) => [id, kind]));
   return {
     routines: DEFAULT_ROUTINES,
-    routineItems: routineItems.map((item) => ({ ...item, routineId: kindsById.get(item.routineId) })),
+    routineItems: routineItems.map((item) => ({
+      ...item,
+      routineId: kindsById.get(item.routineId),
+    })),
   };
 }
 

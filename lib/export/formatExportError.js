@@ -27,6 +27,8 @@ const MESSAGE_FORMATTERS = {
 /** Returns the message that the user sees for an InvalidExportError. Records are numbered from 1. */
 export function formatExportError({ code, location }) {
   const { tableName, recordIndex, key } = location;
-  const subject = tableName ? `Entry ${recordIndex + 1} in ${TABLE_LABELS[tableName]}` : 'This file';
+  const subject = tableName
+    ? `Entry ${recordIndex + 1} in ${TABLE_LABELS[tableName]}`
+    : 'This file';
   return MESSAGE_FORMATTERS[code](subject, key?.slice(0, MAX_DISPLAYED_KEY_LENGTH));
 }

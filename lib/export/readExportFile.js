@@ -2,7 +2,7 @@ import { SCHEMA_VERSION } from '@/constants/schemaVersion';
 import { MAX_EXPORT_SIZE_MB, TABLE_NAMES } from '@/constants/userData';
 import { InvalidExportError } from '@/lib/export/InvalidExportError';
 import { validateConstraints } from '@/lib/export/validateConstraints';
-import { exportHeaderSchema, exportRootSchema, RECORD_SCHEMAS } from '@/schemas/exportFile';
+import { exportRootSchema, RECORD_SCHEMAS } from '@/schemas/exportFile';
 
 const BYTES_PER_MB = 1_000_000;
 
@@ -23,11 +23,11 @@ function parseJson(text) {
   }
 }
 
-function validateHeader(content) {
-  if (!exportHeaderSchema.safeParse(content).success) {
+function validateSchemaVersion(content) {
+  if (content?.schemaVersion === undefined) {
     throw new InvalidExportError('notAnExport');
   }
-  if (content.schemaVersion > SCHEMA_VERSION) {
+  if (Number.isInteger(content.schemaVersion) && content.schemaVersion > SCHEMA_VERSION) {
     throw new InvalidExportError('newerVersion');
   }
 }
@@ -82,7 +82,7 @@ export async function readExportFile(blob) {
   }
 
   const content = parseJson(decodeText(await blob.arrayBuffer()));
-  validateHeader(content);
+  validateSchemaVersion(content);
   const root = parseObject(exportRootSchema.strict(), content);
   const recordsByTable = parseTables(root);
   validateConstraints(recordsByTable);
