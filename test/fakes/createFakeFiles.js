@@ -4,12 +4,20 @@ export function createFakeBlob(content) {
   return { size: bytes.length, arrayBuffer: async () => bytes.buffer };
 }
 
-/** The picker resolves with `pickedBlob`, which may be a promise. `null` means that the user cancels. */
+/**
+ * As on Android, a shared JSON file stays in `cachedFiles` until the cache is cleared. The picker
+ * returns `pickedBlob`, which can be a promise. `null` means that the user cancels.
+ */
 export function createFakeFiles() {
   const files = {
+    cachedFiles: [],
     pickedBlob: null,
-    clearCachedFiles: jest.fn(async () => {}),
-    shareJsonFile: jest.fn(async () => {}),
+    clearCachedFiles: jest.fn(async () => {
+      files.cachedFiles = [];
+    }),
+    shareJsonFile: jest.fn(async (file) => {
+      files.cachedFiles = [file];
+    }),
     sharePdfFile: jest.fn(async () => {}),
     pickFile: jest.fn(async (readBlob) => {
       const blob = await files.pickedBlob;
