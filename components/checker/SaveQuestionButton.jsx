@@ -12,7 +12,6 @@ import { useAddQuestion } from '@/hooks/questions/useQuestions';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { questionSchema } from '@/schemas/question';
 
-// Its button is lower than the save button was, so the second press of a double tap cannot hit it.
 function SavedConfirmation() {
   return (
     <Callout hue="green" icon={Check} title="Question saved">

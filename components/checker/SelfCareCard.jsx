@@ -1,4 +1,4 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CircleSmall from 'lucide-react-native/icons/circle-small';
 import { View } from 'react-native';
 
 import { DividedList } from '@/components/ui/DividedList';
@@ -20,7 +20,7 @@ export function SelfCareCard({ nextStep, tips }) {
       <DividedList>
         {tips.map((tip) => (
           <View key={tip} className="flex-row items-center gap-3 px-4 py-3">
-            <Icon icon={ArrowRight} color="muted-foreground" size={18} />
+            <Icon icon={CircleSmall} color="muted-foreground" size={14} isFilled />
             <Text className="flex-1">{tip}</Text>
           </View>
         ))}

@@ -8,7 +8,7 @@ const NEGATION_TERM = 'not';
 const OBJECT_PRONOUN_TERM = 'me';
 const MEDICINE_TERM = 'medicine';
 const OVERDOSE_TERM = 'overdose';
-const MIN_LARGE_DOSE = 3;
+const COUNT_ABOVE_TWO = /^([3-9]|\d{2}|three|four|five|six|seven|eight|nine|ten|twelve|twenty)$/;
 
 /** Splits `text` into lower-case words. Apostrophes are removed, so "can’t" equals "cant". */
 export function splitWords(text) {
@@ -66,7 +66,7 @@ function getBigrams(terms) {
 
 /** Returns true for a count of medicine such as "12 tablets". */
 function isLargeDose(previousWord, term) {
-  return term === MEDICINE_TERM && Number(previousWord) >= MIN_LARGE_DOSE;
+  return term === MEDICINE_TERM && COUNT_ABOVE_TWO.test(previousWord);
 }
 
 /**
