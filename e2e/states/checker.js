@@ -12,6 +12,11 @@ export const STATES = [
     path: '/checker',
     prepareState: (page) => enterText(page, 'Search questions', 'verrucas'),
   },
+  {
+    name: 'checker-learn-search',
+    path: '/learn',
+    prepareState: (page) => enterText(page, 'Search guides, questions and words', 'deodorant'),
+  },
   { name: 'checker-answer', path: '/checker/cramps-miss-school' },
   { name: 'checker-answer-emergency', path: '/checker/suicidal-now' },
   {
