@@ -9,8 +9,9 @@ import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 const SHARED_DEVICE_WARNING = {
-  title: 'Does anyone else use this phone?',
-  description: 'Anyone whose face or fingerprint is saved on it will be able to open Alcove too.',
+  title: 'Turn on quick unlock?',
+  description:
+    'Anyone whose face or fingerprint is saved on this phone will be able to open Alcove too.',
   confirmLabel: 'Turn on',
   cancelLabel: 'Keep PIN only',
 };
