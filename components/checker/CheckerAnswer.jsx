@@ -1,5 +1,4 @@
 import Flag from 'lucide-react-native/icons/flag';
-import Quote from 'lucide-react-native/icons/quote';
 
 import { NextStepCard } from '@/components/checker/NextStepCard';
 import { SaveQuestionButton } from '@/components/checker/SaveQuestionButton';
@@ -7,6 +6,7 @@ import { SelfCareCard } from '@/components/checker/SelfCareCard';
 import { TOPIC_STYLES } from '@/components/checker/topicStyles';
 import { EmergencyBox } from '@/components/help/EmergencyBox';
 import { HelplineList } from '@/components/help/HelplineList';
+import { SuggestedPhrase } from '@/components/help/SuggestedPhrase';
 import { GuideRow } from '@/components/learn/GuideRow';
 import { Badge } from '@/components/ui/Badge';
 import { Callout } from '@/components/ui/Callout';
@@ -43,11 +43,7 @@ export function CheckerAnswer({ item }) {
           <Text>{item.escalation}</Text>
         </Callout>
       )}
-      {item.suggestedPhrase && (
-        <Callout hue="blue" icon={Quote} title="You could say">
-          <Text>“{item.suggestedPhrase}”</Text>
-        </Callout>
-      )}
+      {item.suggestedPhrase && <SuggestedPhrase phrase={item.suggestedPhrase} />}
       {item.showHelplines && <HelplineList />}
       <SaveQuestionButton
         label="Save question"

@@ -1,15 +1,14 @@
 import Backpack from 'lucide-react-native/icons/backpack';
 import House from 'lucide-react-native/icons/house';
-import Quote from 'lucide-react-native/icons/quote';
 import Siren from 'lucide-react-native/icons/siren';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { View } from 'react-native';
 
 import { DisclosureRow } from '@/components/help/DisclosureRow';
+import { SuggestedPhrase } from '@/components/help/SuggestedPhrase';
 import { BulletList } from '@/components/ui/BulletList';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
 import { Heading } from '@/components/ui/Heading';
 import { Paragraphs } from '@/components/ui/Paragraphs';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -40,9 +39,7 @@ function TrustedAdults() {
     <>
       <Text variant="reading">{introduction}</Text>
       <BulletList items={examples} />
-      <Callout hue="blue" icon={Quote} title="You could say">
-        <Text variant="reading">“{suggestedPhrase}”</Text>
-      </Callout>
+      <SuggestedPhrase phrase={suggestedPhrase} />
     </>
   );
 }
