@@ -22,6 +22,8 @@ export function BottomSheet({ title, onClose, container: Container = Overlay, ch
       <DialogPrimitive.Root open onOpenChange={onClose} className="mt-auto">
         <DialogPrimitive.Content
           aria-label={title}
+          // By default the content claims every touch, which stops a native ScrollView inside it.
+          onStartShouldSetResponder={undefined}
           className="rounded-t-3xl bg-background"
           style={{ maxHeight, paddingBottom: insets.bottom }}
         >

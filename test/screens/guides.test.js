@@ -127,6 +127,14 @@ describe('glossary links', () => {
     expect(screen).toHavePathname('/guides/first-period');
   });
 
+  it('leaves touches on a definition to its scroll view', async () => {
+    await renderGuide('first-period');
+
+    await pressControl('link', 'womb');
+
+    expect(screen.getByLabelText('Womb').props.onStartShouldSetResponder).toBeUndefined();
+  });
+
   it('returns from a definition to the guide on the hardware back button', async () => {
     await renderGuide('first-period');
     await pressControl('link', 'womb');
