@@ -2,9 +2,16 @@ import { migrateDatabase } from '@/db/migrateDatabase';
 import { createSqlClient } from '@/db/sqlClient';
 import { createTaskQueue } from '@/lib/taskQueue';
 
+// With the default of 2,000 KiB, a large restore writes and rereads the same index pages many times.
+const MAX_PAGE_CACHE_KIB = 20_000;
+
 // `secure_delete` overwrites deleted text. The journal mode stays at its default, because a
 // write-ahead log would keep a copy of that text.
-const CONNECTION_PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;';
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB};
+`;
 
 async function runInTransaction(sql, operation) {
   await sql.runScript('BEGIN');
