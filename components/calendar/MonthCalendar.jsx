@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+// The package root also loads moment and all of lodash, which add over 500 KB of bytecode.
+import Calendar from 'react-native-calendars/src/calendar';
 
 import { announceMessage } from '@/components/ui/announcements';
 import { Heading } from '@/components/ui/Heading';
