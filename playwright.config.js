@@ -35,6 +35,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'captureScreenshots.js' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.js', timeout: 0 },
   ],
   webServer: {
     command: `serve dev/dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${PORT}`,
