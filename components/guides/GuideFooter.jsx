@@ -39,7 +39,7 @@ export function GuideFooter({ guide, onReadChange, onLayout }) {
           hue="amber"
           title="Try the quiz"
           subtitle={`${QUIZ_QUESTION_COUNT} questions on this guide`}
-          onPress={() => router.navigate(`/quiz?guideId=${guide.id}`)}
+          onPress={() => router.navigate(`/quiz/session?guideId=${guide.id}`)}
         />
       </Section>
       <RelatedQuestions guideId={guide.id} />

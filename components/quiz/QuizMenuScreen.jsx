@@ -44,7 +44,7 @@ function GuideQuizRow({ guide, bestScore }) {
       title={guide.title}
       subtitle={bestScore === undefined ? 'Not tried yet' : `Best score: ${formatScore(bestScore)}`}
       className="pl-2.5"
-      onPress={() => router.navigate({ pathname: '/quiz/session', params: { guideId: guide.id } })}
+      onPress={() => router.navigate(`/quiz/session?guideId=${guide.id}`)}
     />
   );
 }

@@ -2,7 +2,7 @@ import { QUIZ_QUESTION_COUNT } from '@/constants/quiz';
 import SKIN_QUESTIONS from '@/content/quiz/skin.json';
 import { pressButton } from '@/e2e/actions';
 
-const GUIDE_QUIZ_PATH = '/quiz?guideId=skin';
+const GUIDE_QUIZ_PATH = '/quiz/session?guideId=skin';
 
 async function answerQuestion(page, { isCorrect }) {
   const prompt = await page.getByRole('heading', { level: 2 }).textContent();
@@ -30,6 +30,14 @@ export const STATES = [
     name: 'quiz-incorrect',
     path: GUIDE_QUIZ_PATH,
     prepareState: (page) => answerQuestion(page, { isCorrect: false }),
+  },
+  {
+    name: 'quiz-leave-dialog',
+    path: GUIDE_QUIZ_PATH,
+    async prepareState(page) {
+      await answerQuestion(page, { isCorrect: true });
+      await pressButton(page, 'Back');
+    },
   },
   { name: 'quiz-result', path: GUIDE_QUIZ_PATH, prepareState: (page) => finishQuiz(page, 7) },
 ];

@@ -92,7 +92,7 @@ describe('guide content', () => {
 describe('guide navigation', () => {
   it.each([
     ['Get help', '/help'],
-    [/Try the quiz/, '/quiz?guideId=breast-development'],
+    [/Try the quiz/, '/quiz/session?guideId=breast-development'],
     [/My breasts are just starting/, '/checker/breast-bud'],
   ])('button %s opens %s', async (buttonName, expectedUrl) => {
     await renderGuide('breast-development');

@@ -3,13 +3,14 @@ import { ScrollView } from 'react-native';
 
 import { doublePressControl, pressButton } from '@/test/actions';
 import { buildQuizAttempt } from '@/test/builders/quiz';
+import { pressHardwareBack } from '@/test/deviceEvents';
 import { answerQuestions, finishQuiz, getCurrentQuestion } from '@/test/quizActions';
 import { renderApp } from '@/test/renderApp';
 
 const SELECT_ATTEMPTS_SQL = 'SELECT guideId, score FROM quizAttempts';
 
 function renderSkinQuiz(quizAttempts = []) {
-  return renderApp({ url: '/quiz?guideId=skin', records: { quizAttempts } });
+  return renderApp({ url: '/quiz/session?guideId=skin', records: { quizAttempts } });
 }
 
 describe('quiz menu', () => {
@@ -47,7 +48,7 @@ describe('quiz menu', () => {
 
 describe('quiz question', () => {
   it('shows the not-found screen for an unknown guideId', async () => {
-    await renderApp({ url: '/quiz?guideId=unknown' });
+    await renderApp({ url: '/quiz/session?guideId=unknown' });
 
     expect(screen.getByText('That page isn’t here')).toBeOnTheScreen();
   });
@@ -116,6 +117,34 @@ describe('quiz question', () => {
     await doublePressControl('button', 'Next question');
 
     expect(screen.getByText('Question 2 of 10')).toBeOnTheScreen();
+  });
+});
+
+describe('hardware back button in a quiz', () => {
+  beforeEach(() => renderSkinQuiz());
+
+  it('leaves at once before the first answer', async () => {
+    await pressHardwareBack();
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('leaves a started quiz after confirmation', async () => {
+    await answerQuestions(1);
+
+    await pressHardwareBack();
+    await pressButton('Leave');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('closes the leave dialog and keeps the answers', async () => {
+    await answerQuestions(1);
+    await pressHardwareBack();
+
+    await pressHardwareBack();
+
+    expect(screen.getByText('1 right')).toBeOnTheScreen();
   });
 });
 
