@@ -149,8 +149,17 @@ export const CONTENT_SCHEMAS = {
     weekly: texts,
   }),
   'search/commonWords.json': texts,
+  'search/safetyRules.json': z.array(
+    z.strictObject({
+      checkerId: id,
+      strong: keywords.optional(),
+      weak: keywords.optional(),
+      fallback: keywords.optional(),
+    }),
+  ),
   'search/stopWords.json': texts,
   'search/synonyms.json': z.record(text, keywords),
+  'search/wordClasses.json': z.record(text, keywords),
   'sources.json': z.array(z.strictObject({ id: text, publisher: text, title: text, url })),
   'studyTips.json': z.array(z.strictObject({ id, title: text, text })),
   'support.json': z.strictObject({

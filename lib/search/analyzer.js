@@ -2,23 +2,20 @@ import stopWords from '@/content/search/stopWords.json';
 import synonyms from '@/content/search/synonyms.json';
 import { stemWord } from '@/lib/search/stemWord';
 
-// Includes a final "d", so that "od’d" and "sa’d" do not become "odd" and "sad".
-const APOSTROPHE = /['‘’ʼ`´](d\b)?/g;
-const NEGATION_TERM = 'not';
-const OBJECT_PRONOUN_TERM = 'me';
-const MEDICINE_TERM = 'medicine';
-const OVERDOSE_TERM = 'overdose';
-const COUNT_ABOVE_TWO = /^([3-9]|\d{2}|three|four|five|six|seven|eight|nine|ten|twelve|twenty)$/;
+// Includes a final "d" or "ll", so that "od’d" and "I’ll" do not become "odd" and "ill".
+const APOSTROPHE = /['‘’ʼ`´](d\b|ll\b)?/g;
+const REPEATED_LETTER = /([a-z])\1{2,}/g;
+// A number ends before its unit, as in "500mg", but "k1ll" is one word.
+const WORD = /\d+|[a-z][a-z\d]*/g;
 
-/** Splits `text` into lower-case words. Apostrophes are removed, so "can’t" equals "cant". */
+/** Splits `text` into lower-case words, so that "Can’t" equals "cant" and "helppp" equals "help". */
 export function splitWords(text) {
-  const normalizedText = text.toLowerCase().replace(APOSTROPHE, '');
-  return normalizedText.match(/[a-z0-9]+/g) ?? [];
-}
-
-/** Returns false for the terms that have meaning only as part of a phrase. */
-export function isContentTerm(term) {
-  return term !== NEGATION_TERM && term !== OBJECT_PRONOUN_TERM;
+  const normalizedText = text
+    .toLowerCase()
+    .replace(APOSTROPHE, '')
+    .replaceAll('*', '')
+    .replace(REPEATED_LETTER, '$1');
+  return normalizedText.match(WORD) ?? [];
 }
 
 function createTrieNode() {
@@ -55,23 +52,14 @@ function findLongestSynonym(synonymTrie, stems, startIndex) {
   return synonym;
 }
 
-/** Returns the pairs whose word order carries their meaning, such as "not safe" and "hit me". */
-function getBigrams(terms) {
-  return terms.slice(1).flatMap((term, previousIndex) => {
-    const previousTerm = terms[previousIndex];
-    const isBigram = previousTerm === NEGATION_TERM || term === OBJECT_PRONOUN_TERM;
-    return isBigram ? [`${previousTerm} ${term}`] : [];
-  });
-}
-
-/** Returns true for a count of medicine such as "12 tablets". */
-function isLargeDose(previousWord, term) {
-  return term === MEDICINE_TERM && COUNT_ABOVE_TWO.test(previousWord);
+/** Returns the terms of `tokens`, without stop words. */
+export function getTerms(tokens) {
+  return tokens.filter(({ isStopWord }) => !isStopWord).map(({ term }) => term);
 }
 
 /**
- * Returns `extractTerms(words)`, which converts the words of a document or a query to index terms.
- * It replaces synonyms, drops stop words, stems the remaining words and adds bigrams.
+ * Returns `tokenize(text)`, which converts a document, a rule or a query to `[{ term, isStopWord }]`.
+ * A term is the canonical word of a synonym, or otherwise a stem.
  */
 export function createAnalyzer() {
   const stemCache = new Map();
@@ -84,19 +72,17 @@ export function createAnalyzer() {
   const stopWordSet = new Set(stopWords);
   const synonymTrie = buildSynonymTrie(getStem);
 
-  return function extractTerms(words) {
+  return function tokenize(text) {
+    const words = splitWords(text);
     const stems = words.map(getStem);
-    const terms = [];
+    const tokens = [];
     let index = 0;
     while (index < words.length) {
       const synonym = findLongestSynonym(synonymTrie, stems, index);
-      if (synonym) {
-        terms.push(isLargeDose(words[index - 1], synonym.term) ? OVERDOSE_TERM : synonym.term);
-      } else if (!stopWordSet.has(words[index])) {
-        terms.push(stems[index]);
-      }
+      const isStopWord = !synonym && stopWordSet.has(words[index]);
+      tokens.push({ term: synonym?.term ?? stems[index], isStopWord });
       index += synonym?.wordCount ?? 1;
     }
-    return terms.concat(getBigrams(terms));
+    return tokens;
   };
 }

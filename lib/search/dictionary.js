@@ -20,6 +20,7 @@ function getPhoneticKey(word) {
     .replace(/^kn/, 'n')
     .replace(/c(?=[eiy])|z/g, 's')
     .replace(/c/g, 'k')
+    .replace(/x/g, 'ks')
     .replace(/(.)\1+/g, '$1')
     .replace(/\B[aeiouy]/g, '');
 }

@@ -1,28 +1,29 @@
-import { splitWords } from '@/lib/search/analyzer';
+import { getTerms, splitWords } from '@/lib/search/analyzer';
 import { findCompletions, isKnownWord, resolveWord } from '@/lib/search/dictionary';
 
 const MAX_COMPLETION_COUNT = 12;
-// A completion can end a synonym or a bigram that starts in the words before it.
+// A completion can end a synonym that starts in the words before it.
 const COMPLETION_CONTEXT_LENGTH = 4;
 
 /**
- * Returns the corrected `text` of `query`, its `terms`, and the `completionTerms` that other endings
- * of its last word would add.
+ * Returns the `tokens` and `terms` of the spelling-corrected `query`, and the `completionTerms` that
+ * other endings of its last word would add.
  */
-export function parseQuery({ dictionary, extractTerms }, query) {
+export function parseQuery({ dictionary, tokenize }, query) {
   const typedWords = splitWords(query);
   const lastWord = typedWords.at(-1) ?? '';
   const words = typedWords.flatMap((word) => resolveWord(dictionary, word));
-  const terms = new Set(extractTerms(words));
+  const tokens = tokenize(words.join(' '));
+  const terms = new Set(getTerms(tokens));
 
-  const precedingWords = words.slice(0, -1).slice(-COMPLETION_CONTEXT_LENGTH);
+  const precedingText = words.slice(0, -1).slice(-COMPLETION_CONTEXT_LENGTH).join(' ');
   const completionTerms = findCompletions(dictionary, lastWord)
     .slice(0, MAX_COMPLETION_COUNT)
-    .flatMap((completion) => extractTerms([...precedingWords, completion]))
+    .flatMap((completion) => getTerms(tokenize(`${precedingText} ${completion}`)))
     .filter((term) => !terms.has(term));
 
   return {
-    text: words.join(' '),
+    tokens,
     terms,
     completionTerms: new Set(completionTerms),
     isLastWordPartial: !isKnownWord(dictionary, lastWord),

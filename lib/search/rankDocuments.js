@@ -1,61 +1,43 @@
 import { joinTerms } from '@/lib/search/buildSearchIndex';
+import { matchSafetyRules } from '@/lib/search/safetyRules';
 
 const FIELD_BOOSTS = { title: 1, keywords: 2 };
 const TYPE_BOOSTS = { guide: 1.3, checker: 1, glossary: 0.6, myth: 1 };
+// A topic word, such as "tampon", favours the answers whose `nextStep` is `fine`.
+const FINE_BOOST = 1.1;
 const COMPLETION_BOOST = 0.2;
-// Keyed by `nextStep`. A match on one topic word, such as "tampon", must favour calm answers.
-const TOPIC_MATCH_BOOSTS = { fine: 1.2, emergency: 0.3 };
-// Index terms that are not topic words, because each can signal an emergency by itself.
-const URGENT_TERMS = new Set(['breath', 'die', 'help', 'kill', 'medicine', 'swallow', 'toxic']);
+// Fallback rules apply unless one document matches a keyword and this fraction of the query's terms.
+const MIN_QUERY_COVERAGE = 0.65;
 
-function isPhraseInQuery({ terms, exactText }, query) {
-  if (exactText) {
-    return ` ${query.text} `.includes(` ${exactText} `);
-  }
-  // A completion alone is too uncertain: "sp" is more often "spots" than "spiked".
-  const allowsCompletion = query.isLastWordPartial && terms.length > 1;
-  return terms.every(
+function isEmergency({ nextStep }) {
+  return nextStep === 'emergency';
+}
+
+function isPhraseInQuery(phrase, query) {
+  // A completion alone is too uncertain: "po" is more often "poo" than "poison".
+  const allowsCompletion = query.isLastWordPartial && phrase.length > 1;
+  return phrase.every(
     (term) => query.terms.has(term) || (allowsCompletion && query.completionTerms.has(term)),
   );
 }
 
-function getDocumentBoost({ type, nextStep }, matchedTerms) {
-  const isTopicMatch = matchedTerms.length <= 1 && !URGENT_TERMS.has(matchedTerms[0]);
-  const nextStepBoost = isTopicMatch ? (TOPIC_MATCH_BOOSTS[nextStep] ?? 1) : 1;
-  return TYPE_BOOSTS[type] * nextStepBoost;
-}
-
 /** Raises the BM25 score of `hit` for each term of the keywords that the query contains in full. */
 function scoreHit(hit, document, query) {
-  const matchedTerms = hit.queryTerms.filter((term) => query.terms.has(term));
   const matchedPhrases = document.phrases.filter((phrase) => isPhraseInQuery(phrase, query));
-  const phraseTerms = new Set(matchedPhrases.flatMap(({ terms }) => terms));
-  const score = hit.score * getDocumentBoost(document, matchedTerms) * (1 + phraseTerms.size);
-  return { document, phraseTerms, score };
-}
-
-/**
- * Moves each emergency that has a whole keyword in the query to the front, whatever else the query
- * says. The best match stays ahead only if it is a checker item whose keywords cover the same
- * terms, as "scared of choking" covers "choking".
- */
-function promoteEmergencies(matches) {
-  const emergencies = matches.filter(
-    ({ document, phraseTerms }) => document.nextStep === 'emergency' && phraseTerms.size > 0,
+  const phraseTerms = new Set(matchedPhrases.flat());
+  const matchedTerms = [...query.terms].filter(
+    (term) => phraseTerms.has(term) || hit.queryTerms.includes(term),
   );
-  if (emergencies.length === 0) {
-    return matches;
-  }
-  const [bestMatch] = matches;
-  const coversEmergencies =
-    bestMatch.document.type === 'checker' &&
-    emergencies
-      .flatMap(({ phraseTerms }) => [...phraseTerms])
-      .every((term) => bestMatch.phraseTerms.has(term));
-  const leadingMatches = coversEmergencies ? [bestMatch, ...emergencies] : emergencies;
-  return [...new Set([...leadingMatches, ...matches])];
+  const boost = TYPE_BOOSTS[document.type] * (document.nextStep === 'fine' ? FINE_BOOST : 1);
+  return {
+    document,
+    hasKeyword: phraseTerms.size > 0,
+    coversQuery: matchedTerms.length >= query.terms.size * MIN_QUERY_COVERAGE,
+    score: hit.score * boost * (1 + phraseTerms.size),
+  };
 }
 
+/** An emergency needs a whole keyword, so that "sore throat" does not match "throat closing". */
 function searchTitlesAndKeywords({ documents, miniSearch }, query) {
   const hits = miniSearch.search(joinTerms([...query.terms, ...query.completionTerms]), {
     fields: ['title', 'keywords'],
@@ -64,6 +46,7 @@ function searchTitlesAndKeywords({ documents, miniSearch }, query) {
   });
   return hits
     .map((hit) => scoreHit(hit, documents[hit.id], query))
+    .filter(({ document, hasKeyword }) => hasKeyword || !isEmergency(document))
     .sort((first, second) => second.score - first.score);
 }
 
@@ -74,12 +57,32 @@ function searchBodies({ documents, miniSearch }, query) {
     .map((hit) => documents[hit.id]);
 }
 
-/** Returns the documents of `types` that match the parsed `query`, best first. */
-export function rankDocuments(searchIndex, query, types) {
-  const matches = searchTitlesAndKeywords(searchIndex, query).filter(({ document }) =>
-    types.includes(document.type),
+function searchSafetyRules({ documents, compiledRules }, query, tier) {
+  return matchSafetyRules(compiledRules, tier, query.tokens).map((checkerId) =>
+    documents.find(({ type, id }) => type === 'checker' && id === checkerId),
   );
-  const rankedDocuments = promoteEmergencies(matches).map(({ document }) => document);
-  const bodyDocuments = searchBodies(searchIndex, query).filter(({ type }) => types.includes(type));
-  return [...new Set([...rankedDocuments, ...bodyDocuments])];
+}
+
+/**
+ * Returns the documents of `types` that match the parsed `query`, best first. An uncertain safety
+ * match follows the best text match, so that it is visible but does not lead an ordinary worry.
+ */
+export function rankDocuments(searchIndex, query, types) {
+  const hasRequestedType = ({ type }) => types.includes(type);
+  const matches = searchTitlesAndKeywords(searchIndex, query);
+  const isQueryCovered = matches.some(({ hasKeyword, coversQuery }) => hasKeyword && coversQuery);
+  const textMatches = [
+    ...matches.map(({ document }) => document),
+    ...searchBodies(searchIndex, query),
+  ].filter(hasRequestedType);
+
+  const rankedDocuments = new Set([
+    ...searchSafetyRules(searchIndex, query, 'strong'),
+    ...textMatches.slice(0, 1),
+    ...searchSafetyRules(searchIndex, query, 'weak'),
+    ...textMatches.filter(isEmergency),
+    ...(isQueryCovered ? [] : searchSafetyRules(searchIndex, query, 'fallback')),
+    ...textMatches,
+  ]);
+  return [...rankedDocuments].filter(hasRequestedType);
 }

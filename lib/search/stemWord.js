@@ -2,6 +2,20 @@ const PLURAL_SUFFIX = /^(.{2,}[^sui])s$/;
 const VERB_SUFFIX = /^(.*[aeiouy].*)(?:ing|ed)$/;
 const DOUBLE_CONSONANT = /([bdgmnprt])\1$/;
 const SHORT_SYLLABLE = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
+// These look inflected, but their stems have other meanings: "spotting" is not about spots.
+const INVARIANT_WORDS = new Set([
+  'crushing',
+  'downed',
+  'drugged',
+  'fasting',
+  'helps',
+  'mugged',
+  'necked',
+  'panting',
+  'spotting',
+  'spurting',
+  'training',
+]);
 
 function removeVerbSuffix(word) {
   const base = VERB_SUFFIX.exec(word)?.[1];
@@ -22,6 +36,9 @@ function removeFinalE(word) {
 
 /** Removes the inflection of a lower-case English word, like steps 1 and 5 of Porter's stemmer. */
 export function stemWord(word) {
+  if (INVARIANT_WORDS.has(word)) {
+    return word;
+  }
   const singular = word.replace(/^(.{2,})ie[sd]$/, '$1y').replace(PLURAL_SUFFIX, '$1');
   return removeFinalE(removeVerbSuffix(singular));
 }

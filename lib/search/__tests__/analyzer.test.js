@@ -1,12 +1,12 @@
-import { createAnalyzer, splitWords } from '@/lib/search/analyzer';
+import { createAnalyzer, getTerms, splitWords } from '@/lib/search/analyzer';
 
-const extractTerms = createAnalyzer();
+const tokenize = createAnalyzer();
 
 function analyzeText(text) {
-  return extractTerms(splitWords(text));
+  return getTerms(tokenize(text));
 }
 
-describe('extractTerms', () => {
+describe('tokenize', () => {
   it('drops stop words', () => {
     expect(analyzeText('Is it normal to have a rash?')).toEqual(['rash']);
   });
@@ -30,15 +30,19 @@ describe('extractTerms', () => {
     expect(analyzeText('bad breath')).toEqual(['halitosis']);
   });
 
-  it('pairs a negation with the next term across stop words', () => {
-    expect(analyzeText('I don’t feel safe')).toContain('not safe');
+  it('keeps an invariant word distinct from its apparent stem', () => {
+    expect(analyzeText('spotting')).toEqual(['spotting']);
   });
+});
 
+describe('splitWords', () => {
   it.each([
-    ['2 tablets', ['2', 'medicine']],
-    ['3 tablets', ['3', 'overdose']],
-    ['I’m 12, can I have tablets?', ['12', 'medicine']],
-  ])('reads "%s" as an overdose only if 3 or more precedes the medicine', (text, expectedTerms) => {
-    expect(analyzeText(text)).toEqual(expectedTerms);
+    ['helpppp', ['help']],
+    ['k*ll', ['kll']],
+    ['k1ll', ['k1ll']],
+    ['500mg', ['500', 'mg']],
+    ['I’ll', ['i']],
+  ])('normalises "%s" to %j', (text, expectedWords) => {
+    expect(splitWords(text)).toEqual(expectedWords);
   });
 });

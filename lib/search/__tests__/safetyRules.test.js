@@ -1,0 +1,45 @@
+import { createAnalyzer } from '@/lib/search/analyzer';
+import { compileSafetyRules, matchSafetyRules } from '@/lib/search/safetyRules';
+
+const WORD_CLASSES = { illness: ['fever|rash', 'sore throat'] };
+const tokenize = createAnalyzer();
+
+function isPatternMatch(pattern, query) {
+  const rules = [{ checkerId: 'example', strong: [pattern] }];
+  const compiledRules = compileSafetyRules(rules, WORD_CLASSES, tokenize);
+  return matchSafetyRules(compiledRules, 'strong', tokenize(query)).includes('example');
+}
+
+describe('a safety rule pattern', () => {
+  it('matches its conditions in any order', () => {
+    expect(isPatternMatch('tampon + <illness>', 'a rash after a tampon')).toBe(true);
+  });
+
+  it('requires every condition', () => {
+    expect(isPatternMatch('tampon + <illness>', 'a rash')).toBe(false);
+  });
+
+  it('requires the words of a phrase in order', () => {
+    expect(isPatternMatch('hit me', 'let me hit')).toBe(false);
+  });
+
+  it('matches a phrase across stop words', () => {
+    expect(isPatternMatch('not safe', 'I do not feel safe')).toBe(true);
+  });
+
+  it('requires a stop word that the phrase contains', () => {
+    expect(isPatternMatch('end it', 'when will it end')).toBe(false);
+  });
+
+  it('matches an inflected synonym', () => {
+    expect(isPatternMatch('(hit|kick) me', 'punching me')).toBe(true);
+  });
+
+  it('matches only whole words', () => {
+    expect(isPatternMatch('cup', 'cupboard')).toBe(false);
+  });
+
+  it('throws for an unknown word class', () => {
+    expect(() => isPatternMatch('<poison>', 'bleach')).toThrow('className "poison"');
+  });
+});

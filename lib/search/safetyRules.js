@@ -1,0 +1,57 @@
+import { getTerms } from '@/lib/search/analyzer';
+
+const CONDITION_SEPARATOR = ' + ';
+const CLASS_REFERENCE_OR_PHRASE = /<(\w+)>|\w+(?: \w+)*/g;
+
+function joinTokens(tokens) {
+  return tokens.map(({ term }) => term).join(' ');
+}
+
+/**
+ * Compiles each pattern of `rules` to one regular expression for each of its conditions.
+ * docs/search.md describes the pattern syntax.
+ */
+export function compileSafetyRules(rules, wordClasses, tokenize) {
+  const classSources = new Map();
+
+  function getClassSource(className) {
+    if (!classSources.has(className)) {
+      throw new RangeError(`className "${className}" is not a key of wordClasses`);
+    }
+    return classSources.get(className);
+  }
+
+  function compileSource(condition) {
+    const source = condition.replace(CLASS_REFERENCE_OR_PHRASE, (phrase, className) =>
+      className ? getClassSource(className) : joinTokens(tokenize(phrase)),
+    );
+    return `(${source})`;
+  }
+
+  function compilePattern(pattern) {
+    return pattern
+      .split(CONDITION_SEPARATOR)
+      .map((condition) => new RegExp(` ${compileSource(condition)} `));
+  }
+
+  for (const [className, alternatives] of Object.entries(wordClasses)) {
+    classSources.set(className, compileSource(alternatives.join('|')));
+  }
+  return rules.map(({ checkerId, strong = [], weak = [], fallback = [] }) => ({
+    checkerId,
+    strong: strong.map(compilePattern),
+    weak: weak.map(compilePattern),
+    fallback: fallback.map(compilePattern),
+  }));
+}
+
+/**
+ * Returns the checker ids of the `compiledRules` that `tokens` match, in rule order.
+ * @param {'strong' | 'weak' | 'fallback'} tier
+ */
+export function matchSafetyRules(compiledRules, tier, tokens) {
+  // The second line omits stop words, so that "not safe" matches "I don’t feel safe".
+  const text = ` ${joinTokens(tokens)} \n ${getTerms(tokens).join(' ')} `;
+  const isMatch = (conditions) => conditions.every((condition) => condition.test(text));
+  return compiledRules.filter((rule) => rule[tier].some(isMatch)).map(({ checkerId }) => checkerId);
+}
