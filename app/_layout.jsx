@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LockGate } from '@/components/lock/LockGate';
 import { RootStack } from '@/components/navigation/RootStack';
+import { FocusTimerMonitor } from '@/components/study/FocusTimerMonitor';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { AppThemeProvider } from '@/context/AppThemeProvider';
 import { ConfirmationProvider } from '@/context/ConfirmationProvider';
@@ -30,6 +31,7 @@ export default function RootLayout() {
                 <RootStack />
                 <PortalHost />
                 <ToastHost />
+                <FocusTimerMonitor />
               </ConfirmationProvider>
             </LockGate>
           </QueryProvider>

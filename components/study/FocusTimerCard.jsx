@@ -1,5 +1,5 @@
 import { secondsInMinute } from 'date-fns/constants';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { TimerControls } from '@/components/study/TimerControls';
@@ -10,24 +10,10 @@ import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { Text } from '@/components/ui/Text';
 import { DEFAULT_FOCUS_PRESET, TIMER_KINDS } from '@/constants/study';
-import { useCountdown } from '@/hooks/study/useCountdown';
+import { useRemainingSeconds, useTimerStatus } from '@/hooks/study/useCountdown';
 import { useFocusMinutes } from '@/hooks/study/useFocusTimer';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useHapticPulse } from '@/hooks/useHapticPulse';
-import { useWakeLock } from '@/hooks/useWakeLock';
 import { getNextPreset } from '@/lib/focusTimer';
-
-function useFinishPulse(status) {
-  const playHapticPulse = useHapticPulse();
-  const previousStatusRef = useRef(status);
-
-  useEffect(() => {
-    if (previousStatusRef.current === 'running' && status === 'finished') {
-      playHapticPulse();
-    }
-    previousStatusRef.current = status;
-  }, [status, playHapticPulse]);
-}
 
 function TimerHeader({ hue }) {
   const { data: focusMinutes } = useFocusMinutes(useCurrentDate());
@@ -46,12 +32,10 @@ function TimerHeader({ hue }) {
 /** `timer` is `null` while idle. */
 export function FocusTimerCard({ timer }) {
   const [selectedPreset, setSelectedPreset] = useState(DEFAULT_FOCUS_PRESET);
-  const { status, remainingSeconds } = useCountdown(timer);
+  const status = useTimerStatus(timer);
+  const remainingSeconds = useRemainingSeconds(timer);
   const { kind, plannedMinutes } = timer ?? selectedPreset;
   const { hue } = TIMER_KINDS[kind];
-
-  useWakeLock(status === 'running' && kind === 'focus');
-  useFinishPulse(status);
 
   return (
     <Card hue={hue} className="gap-4">

@@ -3,7 +3,7 @@ import Timer from 'lucide-react-native/icons/timer';
 
 import { MenuRow } from '@/components/ui/MenuRow';
 import { TIMER_KINDS } from '@/constants/study';
-import { useCountdown } from '@/hooks/study/useCountdown';
+import { useRemainingSeconds, useTimerStatus } from '@/hooks/study/useCountdown';
 import { useFocusTimer } from '@/hooks/study/useFocusTimer';
 import { useOpenTaskCounts } from '@/hooks/study/useTasks';
 import { roundUpToMinutes } from '@/lib/focusTimer';
@@ -11,7 +11,8 @@ import { formatCount } from '@/lib/format';
 
 function useStudySubtitle() {
   const { data: timer } = useFocusTimer();
-  const { status, remainingSeconds } = useCountdown(timer);
+  const status = useTimerStatus(timer);
+  const remainingSeconds = useRemainingSeconds(timer);
   const { data: taskCounts } = useOpenTaskCounts();
 
   if (status === 'running' || status === 'paused') {

@@ -1,15 +1,12 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
-import { useReconcileTimer } from '@/hooks/study/useFocusTimer';
+import { createClockSubscriber } from '@/hooks/createClockSubscriber';
 import { getRemainingSeconds, getTimerStatus, hasStaleDeadline } from '@/lib/focusTimer';
 
-// Shorter than a second, so that interval drift never skips a displayed second.
+// Shorter than a second, so that timeout drift never skips a displayed second.
 const POLL_INTERVAL_MS = 250;
 
-function subscribeToClock(onChange) {
-  const intervalId = setInterval(onChange, POLL_INTERVAL_MS);
-  return () => clearInterval(intervalId);
-}
+const subscribeToClock = createClockSubscriber(() => POLL_INTERVAL_MS);
 
 function skipSubscription() {
   return () => {};
@@ -23,22 +20,14 @@ function useTimerValue(timer, selectValue, idleValue) {
   );
 }
 
-/**
- * Returns the live `{ status, remainingSeconds }` of `timer`, and persists its completion or its
- * clamped deadline. Without a timer, `status` is 'idle'.
- */
-export function useCountdown(timer) {
-  const reconcileTimer = useReconcileTimer();
-  const status = useTimerValue(timer, getTimerStatus, 'idle');
-  const remainingSeconds = useTimerValue(timer, getRemainingSeconds, null);
-  const isDeadlineStale = useTimerValue(timer, hasStaleDeadline, false);
+export function useTimerStatus(timer) {
+  return useTimerValue(timer, getTimerStatus, 'idle');
+}
 
-  useEffect(() => {
-    if (isDeadlineStale) {
-      // A failure loses nothing: the next write to the timer reconciles it too.
-      reconcileTimer().catch(console.error);
-    }
-  }, [isDeadlineStale, reconcileTimer]);
+export function useRemainingSeconds(timer) {
+  return useTimerValue(timer, getRemainingSeconds, null);
+}
 
-  return { status, remainingSeconds };
+export function useHasStaleDeadline(timer) {
+  return useTimerValue(timer, hasStaleDeadline, false);
 }
