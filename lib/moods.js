@@ -1,6 +1,7 @@
-import { MOOD_LABELS, RECENT_DAY_COUNT } from '@/constants/feelings';
+import { MOOD_LABELS, MOOD_TAG_LABELS, RECENT_DAY_COUNT } from '@/constants/feelings';
 import { addDaysToDate, listDatesInRange } from '@/lib/dates';
 import { formatFullDate } from '@/lib/format';
+import { getMean } from '@/lib/statistics';
 
 const MAX_LOW_MOOD = 2;
 const MIN_LOW_DAY_COUNT = 7;
@@ -11,10 +12,7 @@ export function getRecentRange(today) {
 }
 
 function computeMeanMood(checkIns) {
-  if (checkIns.length === 0) {
-    return null;
-  }
-  return checkIns.reduce((sum, { mood }) => sum + mood, 0) / checkIns.length;
+  return checkIns.length === 0 ? null : getMean(checkIns.map(({ mood }) => mood));
 }
 
 /** Returns `{ date, meanMood }` for each date of `range`. `meanMood` is `null` with no check-in. */
@@ -31,6 +29,11 @@ export function hasPersistentLowMood(dailyMoods) {
     ({ meanMood }) => meanMood !== null && meanMood <= MAX_LOW_MOOD,
   );
   return lowDays.length >= MIN_LOW_DAY_COUNT;
+}
+
+/** Returns `tags` in the form's order, without any that another release stored and this one lacks. */
+export function filterKnownTags(tags) {
+  return Object.keys(MOOD_TAG_LABELS).filter((tag) => tags.includes(tag));
 }
 
 function formatMeanMood(meanMood) {

@@ -88,7 +88,12 @@ export const RECORD_SCHEMAS = {
     itemId: idSchema,
     periodKey: z.string().date().or(z.string().regex(ISO_WEEK_PATTERN)),
   }),
-  moodCheckIns: moodCheckInSchema.extend({ id: idSchema, at: timestampSchema, date: dateSchema }),
+  moodCheckIns: moodCheckInSchema.extend({
+    id: idSchema,
+    at: timestampSchema,
+    date: dateSchema,
+    tags: z.array(idSchema),
+  }),
   favouriteAffirmations: z.object({ affirmationId: idSchema }),
   studyTasks: studyTaskSchema.extend({ id: idSchema, done: z.boolean() }),
   focusSessions: z.object({

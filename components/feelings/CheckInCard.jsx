@@ -10,6 +10,7 @@ import { EMOTION_TAG_LABELS, MOOD_LABELS, MOOD_TAG_LABELS } from '@/constants/fe
 import { useDeleteCheckIn } from '@/hooks/feelings/useCheckIns';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
 import { formatIsoString } from '@/lib/format';
+import { filterKnownTags } from '@/lib/moods';
 
 function TagList({ tags }) {
   return (
@@ -27,7 +28,8 @@ function TagList({ tags }) {
 }
 
 export function CheckInCard({ checkIn, dateLabel }) {
-  const { id, at, mood, tags, note } = checkIn;
+  const { id, at, mood, note } = checkIn;
+  const tags = filterKnownTags(checkIn.tags);
   const timeLabel = formatIsoString(at, 'h:mm aaa');
   const deleteCheckIn = useDeleteCheckIn();
   const confirmAndDelete = useDeleteAction({

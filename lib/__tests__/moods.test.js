@@ -1,5 +1,6 @@
 import {
   computeDailyMoods,
+  filterKnownTags,
   formatDailyMood,
   getRecentRange,
   hasPersistentLowMood,
@@ -72,5 +73,11 @@ describe('formatDailyMood', () => {
     [null, 'Monday 2 March: no check-in'],
   ])('formats a mean of %s as "%s"', (meanMood, expectedLabel) => {
     expect(formatDailyMood({ date: '2026-03-02', meanMood }, '2026-03-10')).toBe(expectedLabel);
+  });
+});
+
+describe('filterKnownTags', () => {
+  it('omits a tag that has no label', () => {
+    expect(filterKnownTags(['calm', 'removed', 'school'])).toEqual(['calm', 'school']);
   });
 });

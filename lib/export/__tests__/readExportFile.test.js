@@ -55,6 +55,7 @@ describe('a valid record', () => {
     ['a removed quiz', 'quizAttempts', { guideId: 'removed' }],
     ['a removed checker answer', 'questions', { sourceCheckerId: 'removed' }],
     ['a removed affirmation', 'favouriteAffirmations', { affirmationId: 'removed' }],
+    ['a removed mood tag', 'moodCheckIns', { tags: ['calm', 'removed'] }],
     ['an unlisted help country', 'settings', { helpCountry: 'ZZ' }],
     ['a UUID', 'studyTasks', { id: '3f2b8c1e-7a45-4d0e-9c66-0b1d2e3f4a5b' }],
     ['ISO week 53', 'routineTicks', { periodKey: '2026-W53' }],
