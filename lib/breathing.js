@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import {
   BREATHING_PHASES,
   CYCLE_COUNTS_BY_MINUTES,
@@ -23,7 +25,7 @@ export function getCyclePosition(elapsedSeconds) {
 }
 
 export function getPhaseDurationMs({ startSeconds, endSeconds }) {
-  return (endSeconds - startSeconds) * 1000;
+  return (endSeconds - startSeconds) * millisecondsInSecond;
 }
 
 /** Adds one second to a running session, which finishes at the end of its last cycle. */

@@ -2,8 +2,8 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 
-import { CycleProgress } from '@/components/breathing/CycleProgress';
 import { SessionMessage } from '@/components/breathing/SessionMessage';
+import { SessionProgress } from '@/components/breathing/SessionProgress';
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { BREATHING_SAFETY_NOTICE } from '@/constants/breathing';
@@ -22,7 +22,7 @@ export function SessionControls({ session, onPause, onResume, onStop }) {
         title={isPaused ? 'Paused' : phase.label}
         description={isPaused ? 'Carry on when you’re ready' : phase.hint}
       />
-      <CycleProgress cycleIndex={cycleIndex} cycleCount={session.cycleCount} />
+      <SessionProgress cycleIndex={cycleIndex} cycleCount={session.cycleCount} />
       <Footnote>{BREATHING_SAFETY_NOTICE}</Footnote>
       <View className="flex-row flex-wrap gap-2.5">
         <Button variant="inset" label="Stop" className="min-w-32 grow" onPress={onStop} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { mergeClassNames } from '@/lib/classNames';
 
-export function CycleProgress({ cycleIndex, cycleCount }) {
+export function SessionProgress({ cycleIndex, cycleCount }) {
   return (
     <View className="grow items-center gap-2.5">
       <View className="flex-row gap-1">
