@@ -5,12 +5,30 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { ROUTINE_LABELS } from '@/constants/routines';
+import { useSettingsStore } from '@/stores/settingsStore';
 
 function formatRoutineProgress({ kind, doneCount, totalCount }) {
   return `${ROUTINE_LABELS[kind]} ${doneCount} of ${totalCount}`;
 }
 
-function ProgressRow({ doneCount, totalCount, routines, nextItem }) {
+// With the estimate switched off, Home still counts the period-day routine but does not name it.
+function useVisibleRoutines(routines) {
+  const isPeriodVisible = useSettingsStore((settings) => settings.showEstimateOnHome);
+  return routines.filter(({ kind }) => isPeriodVisible || kind !== 'period_day');
+}
+
+function formatTitle({ doneCount, totalCount, nextItem }, visibleRoutines) {
+  if (nextItem === null) {
+    return 'All done for today';
+  }
+  const isNextItemVisible = visibleRoutines.some(({ kind }) => kind === nextItem.routineId);
+  return isNextItemVisible ? `Next: ${nextItem.label}` : `${totalCount - doneCount} left to do`;
+}
+
+function ProgressRow({ progress }) {
+  const { doneCount, totalCount, routines, nextItem } = progress;
+  const visibleRoutines = useVisibleRoutines(routines);
+
   return (
     <MenuRow
       leading={
@@ -22,8 +40,8 @@ function ProgressRow({ doneCount, totalCount, routines, nextItem }) {
           textVariant="caption"
         />
       }
-      title={nextItem ? `Next: ${nextItem.label}` : 'All done for today'}
-      subtitle={routines.map(formatRoutineProgress).join(' · ')}
+      title={formatTitle(progress, visibleRoutines)}
+      subtitle={visibleRoutines.map(formatRoutineProgress).join(' · ')}
       onPress={() => openRoutines(nextItem?.routineId)}
       className="py-3"
     />
@@ -35,7 +53,7 @@ export function RoutinesWidget({ progress }) {
   return (
     <TitledCard title="Today’s routines">
       {progress.totalCount > 0 ? (
-        <ProgressRow {...progress} />
+        <ProgressRow progress={progress} />
       ) : (
         <MenuRow
           icon={ListChecks}

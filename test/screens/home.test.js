@@ -86,6 +86,7 @@ describe('daily routine progress', () => {
     ...buildRoutineItems('weekly', ['Trim nails']),
   ];
   const routineTicks = [{ itemId: 'Wash', periodKey: '2026-03-18' }];
+  const periods = [{ startDate: '2026-03-17', createdAt: '2026-03-17T09:00:00.000Z' }];
 
   it('counts the morning and evening routines on Home', async () => {
     await renderApp({ records: { routineItems, routineTicks } });
@@ -94,11 +95,19 @@ describe('daily routine progress', () => {
   });
 
   it('also counts the period-day routine on a day that a period covers', async () => {
-    const periods = [{ startDate: '2026-03-17', createdAt: '2026-03-17T09:00:00.000Z' }];
-
     await renderApp({ records: { routineItems, routineTicks, periods } });
 
     expect(screen.getByRole('img', { name: '1 of 3 done today' })).toBeOnTheScreen();
+  });
+
+  it('does not name the period-day routine or its items when the estimate is off', async () => {
+    await renderApp({
+      settings: { showEstimateOnHome: false },
+      records: { routineItems, routineTicks, periods },
+    });
+
+    expect(screen.getByText('2 left to do')).toBeOnTheScreen();
+    expect(screen.queryByText(/Period day|Pack pads/)).not.toBeOnTheScreen();
   });
 
   it('opens the routine of the next item', async () => {
