@@ -4,15 +4,9 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { GuideRow } from '@/components/learn/GuideRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { GUIDES } from '@/content/guides';
-import { useReadGuideIds } from '@/hooks/learn/useGuideProgress';
 
 /** Offers the first unread guide, or the quiz once every guide is read. */
-export function ReadNextWidget({ isFirstUse }) {
-  const { data: readGuideIds } = useReadGuideIds();
-  if (!readGuideIds) {
-    return null;
-  }
-
+export function ReadNextWidget({ readGuideIds, isFirstUse }) {
   const nextGuide = GUIDES.find((guide) => !readGuideIds.includes(guide.id));
   if (!nextGuide) {
     return (
