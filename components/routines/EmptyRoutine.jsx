@@ -1,50 +1,63 @@
+import { View } from 'react-native';
+
+import { ScreenFooter } from '@/components/navigation/ScreenFooter';
 import { openRoutineItemForm } from '@/components/routines/navigation';
+import { ROUTINE_STYLES } from '@/components/routines/routineStyles';
+import { BulletList } from '@/components/ui/BulletList';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { SceneCard } from '@/components/ui/SceneCard';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { TitledCard } from '@/components/ui/TitledCard';
 import ROUTINE_SUGGESTIONS from '@/content/routineSuggestions.json';
 import { usePopulateRoutine } from '@/hooks/routines/useRoutineItems';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
-const EMPTY_STATES = {
+const INTRODUCTIONS = {
   morning: {
-    scene: 'checklist',
     title: 'Start the day your way',
     message: 'List a few small things that help you feel ready for the day.',
   },
   evening: {
-    scene: 'checklist',
     title: 'Wind down for bed',
     message: 'List a few small things that help you feel calm and sleepy.',
   },
   period_day: {
-    scene: 'calendar',
     title: 'Extra care for period days',
     message: 'List what helps you feel comfy and prepared when you have your period.',
   },
   weekly: {
-    scene: 'planner',
     title: 'Just once a week',
     message: 'List the things that matter but don’t need doing every single day.',
   },
 };
 
 export function EmptyRoutine({ kind }) {
+  const suggestions = ROUTINE_SUGGESTIONS[kind];
   const populateRoutine = usePopulateRoutine();
   const [addSuggestions] = useAsyncAction(() =>
-    populateRoutine({ routineId: kind, labels: ROUTINE_SUGGESTIONS[kind] }),
+    populateRoutine({ routineId: kind, labels: suggestions }),
   );
 
   return (
-    <ScrollBody>
-      <EmptyState {...EMPTY_STATES[kind]}>
-        <Button label="Add suggested" onPress={addSuggestions} />
+    <>
+      {/* The body contains no control, so a keyboard can scroll it only if it takes focus itself. */}
+      <ScrollBody tabIndex={0}>
+        <SceneCard {...ROUTINE_STYLES[kind]} {...INTRODUCTIONS[kind]} />
+        <TitledCard title="Suggested for you">
+          <View className="p-4">
+            <BulletList items={suggestions} />
+          </View>
+        </TitledCard>
+      </ScrollBody>
+      <ScreenFooter>
+        <Button label="Add suggested" className="shrink grow" onPress={addSuggestions} />
         <Button
           label="Add my own"
           variant="secondary"
+          className="shrink grow"
           onPress={() => openRoutineItemForm({ kind })}
         />
-      </EmptyState>
-    </ScrollBody>
+      </ScreenFooter>
+    </>
   );
 }

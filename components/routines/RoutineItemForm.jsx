@@ -1,6 +1,7 @@
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Scene } from '@/components/illustrations/scenes/Scene';
+import { ROUTINE_STYLES } from '@/components/routines/routineStyles';
 import { Card } from '@/components/ui/Card';
 import { RowLabel } from '@/components/ui/RowLabel';
 import { MAX_ROUTINE_ITEM_LENGTH, ROUTINE_LABELS } from '@/constants/routines';
@@ -10,6 +11,7 @@ import { routineItemSchema } from '@/schemas/routineItem';
 
 /** Renames `item`, or adds one to the routine of `kind` if it is `null`. */
 export function RoutineItemForm({ kind, item }) {
+  const { hue, scene } = ROUTINE_STYLES[kind];
   const addRoutineItem = useAddRoutineItem();
   const renameRoutineItem = useRenameRoutineItem();
   const form = useSchemaForm(routineItemSchema, { label: item?.label ?? '' });
@@ -34,8 +36,8 @@ export function RoutineItemForm({ kind, item }) {
         maxLength={MAX_ROUTINE_ITEM_LENGTH}
         enterKeyHint="done"
       />
-      <Card hue="green" className="flex-row items-center gap-2 pl-1">
-        <Scene name="checklist" height={60} />
+      <Card hue={hue} className="flex-row items-center gap-2 pl-1">
+        <Scene name={scene} height={60} />
         <RowLabel
           title={`${ROUTINE_LABELS[kind]} list`}
           subtitle="Small, easy things work best. You can change them any time."

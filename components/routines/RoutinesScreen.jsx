@@ -44,7 +44,7 @@ export function RoutinesScreen({ initialKind }) {
 
   function renderRoutine() {
     if (items.length === 0) {
-      return <EmptyRoutine kind={kind} />;
+      return <EmptyRoutine key={kind} kind={kind} />;
     }
     if (isReordering) {
       return <SortableRoutineList items={items} />;

@@ -19,6 +19,14 @@ export const STATES = [
     prepareState: (page) => pressButton(page, 'Options for Brush my teeth'),
   },
   {
+    name: 'routines-delete-dialog',
+    path: '/routines',
+    async prepareState(page) {
+      await pressButton(page, 'Options for Brush my teeth');
+      await pressControl(page, 'menuitem', 'Delete');
+    },
+  },
+  {
     name: 'routines-form-error',
     path: '/forms/routine-item?kind=morning',
     prepareState: (page) => pressButton(page, 'Save'),

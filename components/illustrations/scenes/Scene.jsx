@@ -5,6 +5,7 @@ import { CarersScene } from '@/components/illustrations/scenes/CarersScene';
 import { ChecklistScene } from '@/components/illustrations/scenes/ChecklistScene';
 import { FavouritesScene } from '@/components/illustrations/scenes/FavouritesScene';
 import { MoodsScene } from '@/components/illustrations/scenes/MoodsScene';
+import { MoonScene } from '@/components/illustrations/scenes/MoonScene';
 import { PadlockScene } from '@/components/illustrations/scenes/PadlockScene';
 import { PathScene } from '@/components/illustrations/scenes/PathScene';
 import { PlannerScene } from '@/components/illustrations/scenes/PlannerScene';
@@ -12,11 +13,14 @@ import { QuestionsScene } from '@/components/illustrations/scenes/QuestionsScene
 import { RepairScene } from '@/components/illustrations/scenes/RepairScene';
 import { SearchScene } from '@/components/illustrations/scenes/SearchScene';
 import { SignpostScene } from '@/components/illustrations/scenes/SignpostScene';
+import { SunriseScene } from '@/components/illustrations/scenes/SunriseScene';
 import { TrophyScene } from '@/components/illustrations/scenes/TrophyScene';
 
 const SCENES = {
   calendar: { defaultHue: 'purple', SceneComponent: CalendarScene },
   checklist: { defaultHue: 'green', SceneComponent: ChecklistScene },
+  sunrise: { defaultHue: 'amber', SceneComponent: SunriseScene },
+  moon: { defaultHue: 'blue', SceneComponent: MoonScene },
   questions: { defaultHue: 'orange', SceneComponent: QuestionsScene },
   planner: { defaultHue: 'amber', SceneComponent: PlannerScene },
   moods: { defaultHue: 'blue', SceneComponent: MoodsScene },
