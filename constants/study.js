@@ -1,5 +1,6 @@
 export const MAX_TASK_TITLE_LENGTH = 80;
 export const MAX_SUBJECT_LENGTH = 40;
+export const UPCOMING_DAY_COUNT = 7;
 
 /** Keyed by the values of `focusTimer.kind`. */
 export const TIMER_KINDS = {

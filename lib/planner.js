@@ -1,7 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
-import { addDaysToDate, countDaysBetween, getLocalDate } from '@/lib/dates';
+import { UPCOMING_DAY_COUNT } from '@/constants/study';
+import { addDaysToDate, countDaysBetween, getLocalDate, listDatesInRange } from '@/lib/dates';
 import { formatIsoString, formatShortDate } from '@/lib/format';
 
 const WEEKDAY_INDEXES = { sunday: 0, monday: 1 };
@@ -34,6 +35,19 @@ export function getWeekRange(date, weekStart) {
   const weekStartsOn = WEEKDAY_INDEXES[weekStart];
   const startDate = getLocalDate(startOfWeek(parseISO(date), { weekStartsOn }));
   return { startDate, endDate: addDaysToDate(startDate, 6) };
+}
+
+/** Returns the range of UPCOMING_DAY_COUNT days that starts on `today`. */
+export function getUpcomingRange(today) {
+  return { startDate: today, endDate: addDaysToDate(today, UPCOMING_DAY_COUNT - 1) };
+}
+
+/** Returns `{ date, taskCount }` for each date of `range`. `dueDates` has one element for each task. */
+export function countTasksByDate(dueDates, range) {
+  return listDatesInRange(range).map((date) => ({
+    date,
+    taskCount: dueDates.filter((dueDate) => dueDate === date).length,
+  }));
 }
 
 function formatDueDate(due, today) {

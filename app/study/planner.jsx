@@ -1,17 +1,12 @@
-import { router } from 'expo-router';
-
 import { Screen } from '@/components/navigation/Screen';
+import { openTaskForm } from '@/components/study/openTaskForm';
 import { TaskList } from '@/components/study/TaskList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useTasks } from '@/hooks/study/useTasks';
-
-function openTaskForm() {
-  router.navigate('/forms/study-task');
-}
+import { useTasks, useUpcomingTaskCounts } from '@/hooks/study/useTasks';
 
 function EmptyPlanner() {
   return (
@@ -21,24 +16,30 @@ function EmptyPlanner() {
         title="Nothing planned yet"
         message="Write homework down here, so you don’t have to keep it all in your head."
       >
-        <Button label="Add a task" onPress={openTaskForm} />
+        <Button label="Add a task" onPress={() => openTaskForm()} />
       </EmptyState>
     </ScrollBody>
   );
 }
 
 export default function PlannerRoute() {
-  const { query, loadNextPage } = useTasks();
+  const { query: tasksQuery, loadNextPage } = useTasks();
+  const taskCountsQuery = useUpcomingTaskCounts();
+
   return (
     <Screen title="Planner">
-      <QueryBoundary queries={[query]}>
-        {(tasks) =>
+      <QueryBoundary queries={[tasksQuery, taskCountsQuery]}>
+        {(tasks, dailyTaskCounts) =>
           tasks.length === 0 ? (
             <EmptyPlanner />
           ) : (
             <>
-              <TaskList tasks={tasks} onEndReached={loadNextPage} />
-              <FloatingAddButton label="Add a task" onPress={openTaskForm} />
+              <TaskList
+                tasks={tasks}
+                dailyTaskCounts={dailyTaskCounts}
+                onEndReached={loadNextPage}
+              />
+              <FloatingAddButton label="Add a task" onPress={() => openTaskForm()} />
             </>
           )
         }

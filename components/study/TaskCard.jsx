@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { openTaskForm } from '@/components/study/openTaskForm';
 import { CheckableCard } from '@/components/ui/CheckableCard';
 import { createDeleteItem, createEditItem } from '@/components/ui/OverflowMenu';
 import { showToast } from '@/components/ui/toast';
@@ -34,10 +33,7 @@ export function TaskCard({ task, today }) {
       subtitle={formatTaskDetails(task, today)}
       isChecked={done}
       onToggle={done ? reopenTask : completeTask}
-      menuItems={[
-        createEditItem(() => router.navigate({ pathname: '/forms/study-task', params: { id } })),
-        createDeleteItem(confirmAndDelete),
-      ]}
+      menuItems={[createEditItem(() => openTaskForm({ id })), createDeleteItem(confirmAndDelete)]}
     />
   );
 }

@@ -9,14 +9,14 @@ import { useAddTask, useUpdateTask } from '@/hooks/study/useTasks';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { studyTaskSchema } from '@/schemas/studyTask';
 
-/** Edits `task`, or adds one if it is `null`. */
-export function TaskForm({ task }) {
+/** Edits `task`, or adds one if it is `null`. `initialDueDate` is the default of a new task, or `null`. */
+export function TaskForm({ task, initialDueDate }) {
   const addTask = useAddTask();
   const updateTask = useUpdateTask();
   const form = useSchemaForm(studyTaskSchema, {
     title: task?.title ?? '',
     subject: task?.subject ?? '',
-    due: task?.due ?? null,
+    due: task ? task.due : initialDueDate,
   });
 
   function saveTask(values) {

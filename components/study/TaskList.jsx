@@ -6,6 +6,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 
 import { TaskCard } from '@/components/study/TaskCard';
+import { UpcomingTasksCard } from '@/components/study/UpcomingTasksCard';
 import { CalloutHeading } from '@/components/ui/Callout';
 import { ListBody } from '@/components/ui/ListBody';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
@@ -19,7 +20,7 @@ const GROUP_HEADINGS = {
   done: { title: 'Done', hue: 'green', icon: CircleCheck },
 };
 
-export function TaskList({ tasks, onEndReached }) {
+export function TaskList({ tasks, dailyTaskCounts, onEndReached }) {
   const today = useCurrentDate();
   // Unlike a SectionList, a flat list keeps a card mounted when its task changes group.
   const rows = groupTasks(tasks, today).flatMap((group) => [
@@ -38,6 +39,13 @@ export function TaskList({ tasks, onEndReached }) {
   }
 
   return (
-    <ListBody hasFloatingButton data={rows} renderItem={renderRow} onEndReached={onEndReached} />
+    <ListBody
+      testID="task-list"
+      hasFloatingButton
+      data={rows}
+      renderItem={renderRow}
+      onEndReached={onEndReached}
+      ListHeaderComponent={<UpcomingTasksCard dailyTaskCounts={dailyTaskCounts} />}
+    />
   );
 }

@@ -25,6 +25,15 @@ export function countOpenTasks(sql, { startDate, endDate }) {
   );
 }
 
+/** Lists the due date of each open task that is due in the range. */
+export async function listOpenDueDates(sql, { startDate, endDate }) {
+  const rows = await sql.getRows(
+    'SELECT due FROM studyTasks WHERE done = 0 AND due BETWEEN ? AND ?',
+    [startDate, endDate],
+  );
+  return rows.map((row) => row.due);
+}
+
 export function addTask(sql, { title, subject, due }) {
   return sql.runStatement(
     'INSERT INTO studyTasks (title, subject, due, done) VALUES (?, ?, ?, 0)',

@@ -1,9 +1,11 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
 import * as repository from '@/db/repositories/studyTasks';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { getWeekRange } from '@/lib/planner';
+import { countTasksByDate, getUpcomingRange, getWeekRange } from '@/lib/planner';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 const TASKS_KEY = ['studyTasks'];
@@ -23,6 +25,16 @@ export function useOpenTaskCounts() {
   const weekRange = getWeekRange(useCurrentDate(), weekStart);
   return useDatabaseQuery([...TASKS_KEY, 'openCounts', weekRange], (sql) =>
     repository.countOpenTasks(sql, weekRange),
+  );
+}
+
+/** The query's data is the result of `countTasksByDate` for the range that starts today. */
+export function useUpcomingTaskCounts() {
+  const range = getUpcomingRange(useCurrentDate());
+  return useDatabaseQuery(
+    [...TASKS_KEY, 'upcomingCounts', range],
+    async (sql) => countTasksByDate(await repository.listOpenDueDates(sql, range), range),
+    { placeholderData: keepPreviousData },
   );
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
   doublePressControl,
@@ -70,6 +70,15 @@ describe('planner list', () => {
     expect(screen.getByRole('heading', { name: 'Overdue' })).toBeOnTheScreen();
   });
 
+  it('continues from the open tasks to the done tasks on the second page', async () => {
+    const openTasks = Array.from({ length: 40 }, () => buildStudyTask());
+    await renderPlanner([buildStudyTask({ title: 'Spelling', done: true }), ...openTasks]);
+
+    await fireEventAsync(screen.getByTestId('task-list'), 'endReached');
+
+    expect(screen.getByTestId('task-list').props.data.at(-1).task.title).toBe('Spelling');
+  });
+
   it('marks a task as done', async () => {
     await renderPlanner([buildStudyTask({ title: 'Fractions' })]);
 
@@ -110,6 +119,30 @@ describe('planner list', () => {
     await renderApp({ url: '/me', now: '2026-03-18T09:00', records: { studyTasks } });
 
     expect(screen.getByText('2 tasks due this week')).toBeOnTheScreen();
+  });
+});
+
+describe('upcoming days', () => {
+  it('counts the open tasks that are due today or in the six days after it', async () => {
+    await renderPlanner([
+      buildStudyTask({ due: '2026-03-17' }),
+      buildStudyTask({ due: '2026-03-18' }),
+      buildStudyTask({ due: '2026-03-18', done: true }),
+      buildStudyTask({ due: '2026-03-24' }),
+      buildStudyTask({ due: '2026-03-25' }),
+    ]);
+
+    expect(screen.getByRole('heading', { name: '2 tasks due' })).toBeOnTheScreen();
+  });
+
+  it('adds a task to the pressed day', async () => {
+    await renderPlanner([buildStudyTask()]);
+
+    await pressButton('Fri 20 March: Nothing due');
+    await enterText('Task', 'Spelling');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Fri 20 March: 1 task due' })).toBeOnTheScreen();
   });
 });
 

@@ -1,0 +1,83 @@
+import { ScrollView, View } from 'react-native';
+
+import { Scene } from '@/components/illustrations/scenes/Scene';
+import { openTaskForm } from '@/components/study/openTaskForm';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { UPCOMING_DAY_COUNT } from '@/constants/study';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { mergeClassNames } from '@/lib/classNames';
+import { formatCount, formatIsoString } from '@/lib/format';
+
+const MAX_DOT_COUNT = 3;
+
+function formatDueCount(taskCount) {
+  return taskCount === 0 ? 'Nothing due' : `${formatCount(taskCount, 'task')} due`;
+}
+
+function TaskDots({ taskCount, className }) {
+  return (
+    <View className="mt-0.5 h-1.5 flex-row gap-0.5">
+      {Array.from({ length: Math.min(taskCount, MAX_DOT_COUNT) }, (_, index) => (
+        <View key={index} className={mergeClassNames('h-1.5 w-1.5 rounded-full', className)} />
+      ))}
+    </View>
+  );
+}
+
+function DayButton({ date, taskCount, isToday }) {
+  return (
+    <Touchable
+      aria-label={`${formatIsoString(date, 'EEE d MMMM')}: ${formatDueCount(taskCount)}`}
+      accessibilityHint="Adds a task for this day"
+      onPress={() => openTaskForm({ due: date })}
+      className={mergeClassNames(
+        'grow items-center rounded-b-xl rounded-t-[23px] px-1 pb-2 pt-3',
+        isToday ? 'bg-primary' : 'bg-background',
+      )}
+    >
+      <Text variant="footnote" color={isToday ? 'primary-foreground' : 'muted-foreground'}>
+        {formatIsoString(date, 'EEE')}
+      </Text>
+      <Text weight="bold" color={isToday ? 'primary-foreground' : 'foreground'}>
+        {formatIsoString(date, 'd')}
+      </Text>
+      <TaskDots taskCount={taskCount} className={isToday ? 'bg-background' : 'bg-primary'} />
+    </Touchable>
+  );
+}
+
+/** `dailyTaskCounts` is `[{ date, taskCount }]`, starting with today. */
+export function UpcomingTasksCard({ dailyTaskCounts }) {
+  const isCompact = useIsCompactLayout();
+  const totalCount = dailyTaskCounts.reduce((sum, { taskCount }) => sum + taskCount, 0);
+
+  return (
+    <Card hue="amber" className="gap-3 px-0 py-3">
+      <View className="flex-row items-center pl-4 pr-1">
+        <View className="flex-1">
+          <Text variant="caption" weight="semibold" color="amber">
+            Next {UPCOMING_DAY_COUNT} days
+          </Text>
+          <Heading variant="heading">{formatDueCount(totalCount)}</Heading>
+          <Text variant="caption" color="muted-foreground">
+            Tap a day to add a task
+          </Text>
+        </View>
+        {!isCompact && <Scene name="planner" height={72} />}
+      </View>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow gap-1 px-3"
+      >
+        {dailyTaskCounts.map(({ date, taskCount }, index) => (
+          <DayButton key={date} date={date} taskCount={taskCount} isToday={index === 0} />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
