@@ -71,6 +71,8 @@ export function SortableRoutineList({ items }) {
           rowGap={CARD_GAP}
           customHandle
           dragActivationDelay={0}
+          // Activation still takes a frame. By default, moving 5 points before then cancels the drag.
+          dragActivationFailOffset={Infinity}
           overDrag="vertical"
           itemEntering={null}
           itemExiting={null}

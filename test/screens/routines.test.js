@@ -11,6 +11,12 @@ import { buildRoutineItems } from '@/test/builders/routines';
 import { advanceTime } from '@/test/deviceEvents';
 import { renderApp, restartApp } from '@/test/renderApp';
 
+// Reanimated's Jest mock cannot render the sortable grid, so e2e/routines.spec.js covers dragging.
+jest.mock('react-native-sortables', () => {
+  const { FlatList, View } = require('react-native');
+  return { Grid: FlatList, Handle: View };
+});
+
 function renderMorningRoutine(labels, options) {
   const routineItems = buildRoutineItems('morning', labels);
   return renderApp({ url: '/routines', records: { routineItems }, ...options });
@@ -221,7 +227,6 @@ describe('routine items', () => {
   );
 });
 
-// Reanimated's Jest mock cannot render the sortable grid, so e2e/routines.spec.js covers dragging.
 describe('routine order', () => {
   it('moves an item from its menu', async () => {
     await renderMorningRoutine(['Wash', 'Brush', 'Pack']);
@@ -240,6 +245,16 @@ describe('routine order', () => {
     await performAccessibilityAction('checkbox', 'Brush', actionName);
 
     expect(getItemLabels()).toEqual(expectedLabels);
+  });
+
+  it('applies an accessibility action in reorder mode', async () => {
+    await renderMorningRoutine(['Wash', 'Brush', 'Pack']);
+    await pressButton('Reorder');
+
+    await performAccessibilityAction('listitem', /Wash/, 'moveDown');
+    await pressButton('Done');
+
+    expect(getItemLabels()).toEqual(['Brush', 'Wash', 'Pack']);
   });
 
   it.each([
