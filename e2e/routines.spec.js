@@ -3,7 +3,14 @@ import { expect, test } from '@/e2e/fixtures';
 
 const DRAG_STEP_COUNT = 30;
 
+// The grid ignores touches until it has measured its rows and positioned them absolutely.
+function waitUntilDraggable(page) {
+  const positionedRows = page.getByRole('list').locator('[style*="position: absolute"]');
+  return positionedRows.getByTestId('drag-handle').first().waitFor();
+}
+
 async function dragItem(page, fromIndex, toIndex) {
+  await waitUntilDraggable(page);
   const handles = page.getByTestId('drag-handle');
   await handles.nth(fromIndex).hover();
   const { x, y, width, height } = await handles.nth(toIndex).boundingBox();
