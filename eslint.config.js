@@ -23,11 +23,11 @@ const BROWSER_ONLY_CLASSES = [
   '[wh]-(fit|min|max)',
   'max-w-prose',
   'tabular-nums',
-  'text-(start|end)',
+  'text-(start|end|ellipsis)',
   '\\S+\\[calc\\S+',
   '(first|last|odd|even|hover):\\S+',
 ];
-const BROWSER_ONLY_PATTERN = `/(^|[\\s:])(${BROWSER_ONLY_CLASSES.join('|')})(\\s|$)/`;
+const TYPOGRAPHY_CLASSES = ['font-\\w+', 'italic', 'text-(xs|sm|base|lg|\\d?xl)'];
 const CLASS_NAME_SCOPE =
   ':matches(JSXAttribute[name.name=/[cC]lassName$/], CallExpression[callee.name=/^(cva|mergeClassNames)$/], VariableDeclarator[id.name=/class_?name/i])';
 
@@ -55,6 +55,14 @@ const DEVELOPMENT_IMPORTS = {
   regex: '^(@/|(\\.\\.?/)+)(dev|test|e2e|bench|scripts)/',
   message: 'App code must not import development code.',
 };
+
+function restrictClasses(classPatterns, message) {
+  const pattern = `/(^|[\\s:])(${classPatterns.join('|')})(\\s|$)/`;
+  return {
+    selector: `${CLASS_NAME_SCOPE} :matches(Literal[value=${pattern}], TemplateElement[value.raw=${pattern}])`,
+    message,
+  };
+}
 
 function restrictImports({ paths = [...RESTRICTED_PATHS, UNSCALED_TEXT_PATH], patterns = [] }) {
   return {
@@ -104,14 +112,8 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
-        {
-          selector: `${CLASS_NAME_SCOPE} :matches(Literal[value=${BROWSER_ONLY_PATTERN}], TemplateElement[value.raw=${BROWSER_ONLY_PATTERN}])`,
-          message: 'This class works only in a browser.',
-        },
-        {
-          selector: `${CLASS_NAME_SCOPE} Literal[value=/(^|\\s)(font-\\w+|italic|text-(xs|sm|base|lg|\\d?xl))(\\s|$)/]`,
-          message: 'Use the variant and weight props of Text.',
-        },
+        restrictClasses(BROWSER_ONLY_CLASSES, 'This class works only in a browser.'),
+        restrictClasses(TYPOGRAPHY_CLASSES, 'Use the variant and weight props of Text.'),
       ],
     },
   },
