@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
-import { View } from 'react-native';
 
+import { FormBody } from '@/components/form/FormBody';
 import { goBack } from '@/components/navigation/goBack';
 import { HeaderButton } from '@/components/navigation/HeaderButton';
 import { Screen } from '@/components/navigation/Screen';
@@ -10,7 +10,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { ErrorMessage } from '@/components/ui/ErrorMessage';
-import { ScrollBody } from '@/components/ui/ScrollBody';
 import { showToast } from '@/components/ui/toast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
@@ -85,12 +84,10 @@ export function FormScreen({
       )}
       <FormProvider {...form}>
         {body ?? (
-          <ScrollBody>
-            <View className="gap-6 pt-1">
-              {children}
-              {deletion && <DeleteButton {...deletion} onDeleted={() => setIsFinished(true)} />}
-            </View>
-          </ScrollBody>
+          <FormBody>
+            {children}
+            {deletion && <DeleteButton {...deletion} onDeleted={() => setIsFinished(true)} />}
+          </FormBody>
         )}
       </FormProvider>
     </Screen>

@@ -3,6 +3,10 @@ import { TextInput as NativeTextInput } from 'react-native';
 import { useAppTheme } from '@/context/ThemeContext';
 import { useTextStyle } from '@/hooks/useTextStyle';
 
+export function getFocusedInput() {
+  return NativeTextInput.State.currentlyFocusedInput();
+}
+
 /** An unframed input. Suggestions are off, so that the keyboard does not learn private words. */
 export function TextInput({ weight, ...props }) {
   const { colors, colorScheme } = useAppTheme();

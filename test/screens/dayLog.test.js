@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { Keyboard, ScrollView, TextInput } from 'react-native';
 
 import { enterText, pressButton, pressControl } from '@/test/actions';
 import { buildDayLog, buildPeriod } from '@/test/builders/tracker';
@@ -101,6 +102,28 @@ describe('day log form', () => {
     await pressButton('Save');
 
     expect(sqlite.selectRows('SELECT note FROM dayLogs')).toEqual([{ note: '"It\'s"\n\u{1F600}' }]);
+  });
+});
+
+describe('keyboard', () => {
+  afterEach(() => {
+    Keyboard.isVisible.mockRestore();
+    TextInput.State.currentlyFocusedInput.mockRestore();
+  });
+
+  it('scrolls the focused note to 16 points above the bottom of the shrunken viewport', async () => {
+    await renderApp({ url: '/forms/day-log?date=2026-03-10' });
+    const noteLayout = { top: 400, height: 120 };
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
+      measureLayout: (_, onSuccess) => onSuccess(0, noteLayout.top, 0, noteLayout.height),
+    });
+
+    await fireEventAsync(screen.getByLabelText('Note'), 'layout', {
+      nativeEvent: { layout: { height: 300 } },
+    });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 236 });
   });
 });
 
