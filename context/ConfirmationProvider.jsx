@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useState } from 'react';
+import { createContext, use, useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -21,6 +21,9 @@ export function ConfirmationProvider({ children }) {
     Keyboard.dismiss();
     return new Promise((resolve) => setRequest({ ...options, resolve }));
   }, []);
+
+  // A request that a newer one replaces must resolve, or its caller's action stays pending forever.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function resolveRequest(isConfirmed) {
     setRequest(null);

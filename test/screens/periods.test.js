@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { doublePressControl, pressButton, selectMenuItem } from '@/test/actions';
 import { buildDayLog, buildPeriod, buildPeriods } from '@/test/builders/tracker';
@@ -211,6 +212,17 @@ describe('period form', () => {
     await pressButton('Edit the other period');
 
     expect(screen.getByRole('button', { name: 'Last day: Thursday 5 March' })).toBeOnTheScreen();
+  });
+
+  it('still responds to Save after the discard dialog replaced the overlap dialog', async () => {
+    await renderTracker({ periods: [buildPeriod('2026-03-01', '2026-03-05')] });
+    await submitPeriodForm('3 March');
+    await act(async () => router.back());
+    await pressButton('Keep editing');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Two periods can’t overlap')).toBeOnTheScreen();
   });
 
   it('updates the estimate when a start date moves', async () => {
