@@ -12,6 +12,9 @@ import { mergeClassNames } from '@/lib/classNames';
 import { getMonth, getMonthRange, listDatesInRange } from '@/lib/dates';
 import { formatFullDate } from '@/lib/format';
 
+// The sheet grows upwards, so a height that followed the month would move the month buttons.
+const SIX_WEEK_GRID_HEIGHT = 6 * 44;
+
 function SelectableDay({ date, marking: { label, isSelected, isToday }, onPress }) {
   return (
     <Touchable
@@ -67,6 +70,7 @@ export function DateSheet({ title, initialDate, selectedDate, onSelect, onClose,
           markings={buildMarkings(month, selectedDate, today)}
           dayComponent={SelectableDay}
           onDatePress={onSelect}
+          minGridHeight={SIX_WEEK_GRID_HEIGHT}
         />
       </Card>
     </BottomSheet>

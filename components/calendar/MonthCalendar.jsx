@@ -47,6 +47,7 @@ export function MonthCalendar({
   dayComponent,
   onDatePress,
   headerAccessory,
+  minGridHeight,
 }) {
   const { firstDay, initials } = WEEK_LAYOUTS[useSettingsStore((settings) => settings.weekStart)];
 
@@ -85,6 +86,7 @@ export function MonthCalendar({
         firstDay={firstDay}
         hideExtraDays
         theme={GRID_THEME}
+        style={{ minHeight: minGridHeight }}
         customHeader={EmptyHeader}
         markedDates={markings}
         dayComponent={dayComponent}
