@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { useHapticPulse } from '@/hooks/useHapticPulse';
+
+// iOS has no trait for `tab` or `tablist`. Its own `tabbar` role throws on Android.
+const ROLE_PROPS = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 /** Draws each tab from the `title` and `icon` of its options. Its height follows the text size. */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -17,7 +20,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View
-      role="tablist"
+      {...ROLE_PROPS}
       className="flex-row border-t border-border bg-background"
       style={{ paddingBottom: insets.bottom }}
     >
