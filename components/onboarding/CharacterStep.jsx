@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { FormProvider, useFormState } from 'react-hook-form';
 
 import { CharacterBuilder } from '@/components/character/CharacterBuilder';
 import { BackButton } from '@/components/navigation/BackButton';
-import { HeaderButton } from '@/components/navigation/HeaderButton';
+import { GetHelpButton } from '@/components/navigation/GetHelpButton';
 import { Screen } from '@/components/navigation/Screen';
-import { OnboardingFooter } from '@/components/onboarding/OnboardingFooter';
+import { ScreenFooter } from '@/components/navigation/ScreenFooter';
 import { Button } from '@/components/ui/Button';
 import { DEFAULT_CHARACTER } from '@/constants/character';
 import { useConfirmation } from '@/context/ConfirmationProvider';
@@ -36,12 +35,12 @@ export function CharacterStep({ form, onBack }) {
     <Screen
       title="Your character"
       headerLeft={<BackButton onPress={onBack} />}
-      headerRight={<HeaderButton label="Get help" onPress={() => router.navigate('/help')} />}
+      headerRight={<GetHelpButton />}
     >
       <FormProvider {...form}>
         <CharacterBuilder />
       </FormProvider>
-      <OnboardingFooter className="flex-row border-t border-border px-4">
+      <ScreenFooter>
         <Button variant="secondary" label="Skip" onPress={skipCharacter} className="px-6" />
         <Button
           label="Save and start"
@@ -49,7 +48,7 @@ export function CharacterStep({ form, onBack }) {
           onPress={saveCharacter}
           className="flex-1"
         />
-      </OnboardingFooter>
+      </ScreenFooter>
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/navigation/BackButton';
 import { HeaderButton } from '@/components/navigation/HeaderButton';
 import { Screen } from '@/components/navigation/Screen';
-import { OnboardingFooter } from '@/components/onboarding/OnboardingFooter';
 import { WelcomePager } from '@/components/onboarding/WelcomePager';
 import { Button } from '@/components/ui/Button';
 import { WELCOME_CARDS } from '@/constants/onboarding';
@@ -33,6 +33,7 @@ function PageIndicator({ cardIndex }) {
 }
 
 export function WelcomeStep({ cardIndex, onNext, onPrevious, onSkip }) {
+  const insets = useSafeAreaInsets();
   useAnnouncement(WELCOME_CARDS[cardIndex].title);
 
   return (
@@ -47,7 +48,7 @@ export function WelcomeStep({ cardIndex, onNext, onPrevious, onSkip }) {
       headerRight={<HeaderButton label="Skip" onPress={onSkip} />}
     >
       <WelcomePager cardIndex={cardIndex} onNext={onNext} onPrevious={onPrevious} />
-      <OnboardingFooter className="px-6">
+      <View className="gap-2.5 px-6 py-3" style={{ marginBottom: insets.bottom }}>
         <PageIndicator cardIndex={cardIndex} />
         <Button label="Next" onPress={onNext} />
         <Button
@@ -55,7 +56,7 @@ export function WelcomeStep({ cardIndex, onNext, onPrevious, onSkip }) {
           label="I need help right now"
           onPress={() => router.navigate('/help')}
         />
-      </OnboardingFooter>
+      </View>
     </Screen>
   );
 }
