@@ -9,6 +9,9 @@ textarea:focus,
   outline: none;
 }
 
+body:has(.phone-frame) {
+  background: #d0d1de;
+}
 .phone-frame {
   position: fixed;
   inset: 0;
@@ -16,5 +19,4 @@ textarea:focus,
   height: min(844px, 100vh - 32px);
   margin: auto;
   border-radius: 28px;
-  box-shadow: 0 0 0 100vmax #d0d1de;
 }

@@ -8,7 +8,8 @@ export const test = baseTest.extend({
     const violations = [];
     page.on('pageerror', (error) => violations.push(`Uncaught ${error}`));
     page.on('console', (message) => {
-      if (['warning', 'error'].includes(message.type())) {
+      const isSimulated = message.text().includes('Simulated failure');
+      if (['warning', 'error'].includes(message.type()) && !isSimulated) {
         violations.push(`Console ${message.type()}: ${message.text()}`);
       }
     });

@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,12 +11,14 @@ export function QueryBoundary({ queries, children }) {
 
   if (failedQueries.length > 0) {
     return (
-      <EmptyState scene="repair" title="Couldn’t load this" message="Nothing has been deleted.">
-        <Button
-          label="Try again"
-          onPress={() => failedQueries.forEach((query) => query.refetch())}
-        />
-      </EmptyState>
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+        <EmptyState scene="repair" title="Couldn’t load this" message="Nothing has been deleted.">
+          <Button
+            label="Try again"
+            onPress={() => failedQueries.forEach((query) => query.refetch())}
+          />
+        </EmptyState>
+      </ScrollView>
     );
   }
   if (queries.some((query) => query.isPending)) {

@@ -1,9 +1,7 @@
 import * as deviceSqlite from '@/adapters/sqlite';
 import { openDatabase } from '@/db/openDatabase';
 import { seedSample } from '@/dev/samples/seedSample';
-
-// Read at module load, because the router rewrites the URL.
-const searchParams = new URLSearchParams(window.location.search);
+import { searchParams } from '@/dev/searchParams';
 
 /** Opens the real database. With `?sample=<name>`, it first seeds an install that is not onboarded. */
 export async function openConnection() {
