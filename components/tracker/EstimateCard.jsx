@@ -46,7 +46,11 @@ export function EstimateCard({ estimate, irregularRange, latestCycle, today }) {
         className="absolute right-1 top-1"
       />
       {isExplanationOpen && (
-        <EstimateExplanationSheet estimate={estimate} onClose={() => setIsExplanationOpen(false)} />
+        <EstimateExplanationSheet
+          estimate={estimate}
+          today={today}
+          onClose={() => setIsExplanationOpen(false)}
+        />
       )}
     </Card>
   );

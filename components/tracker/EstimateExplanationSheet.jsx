@@ -1,17 +1,61 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+
 import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Footnote } from '@/components/ui/Footnote';
+import { IconTile } from '@/components/ui/IconTile';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { SAMPLE_SIZE } from '@/lib/cycle';
+import { addDaysToDate } from '@/lib/dates';
+import { formatLongDate } from '@/lib/format';
 
-export function EstimateExplanationSheet({ estimate, onClose }) {
+function CalculationRow({ icon, hue, label, value }) {
+  return (
+    <View accessible className="flex-row items-center gap-3 px-4 py-3">
+      <IconTile icon={icon} hue={hue} />
+      <View className="flex-1">
+        <Text variant="caption" color="muted-foreground">
+          {label}
+        </Text>
+        <Text variant="heading">{value}</Text>
+      </View>
+    </View>
+  );
+}
+
+export function EstimateExplanationSheet({ estimate, today, onClose }) {
+  const { startDate, cycleLengthDays } = estimate;
+  const latestStartDate = addDaysToDate(startDate, -cycleLengthDays);
+
   return (
     <BottomSheet title="How the estimate works" onClose={onClose}>
-      <Text variant="reading">
-        A cycle is the time from the start of one period to the start of the next.
-      </Text>
-      <Text variant="reading">
-        Alcove takes the average of up to {SAMPLE_SIZE} of your latest cycles. Yours is{' '}
-        {estimate.cycleLengthDays} days. Then it counts on from the day your last period started.
-      </Text>
+      <RowGroup>
+        <CalculationRow
+          icon={Droplet}
+          hue="purple"
+          label="Your last period started"
+          value={formatLongDate(latestStartDate, today)}
+        />
+        <CalculationRow
+          icon={Plus}
+          hue="blue"
+          label="Add your average cycle"
+          value={`${cycleLengthDays} days`}
+        />
+        <CalculationRow
+          icon={CalendarClock}
+          hue="purple"
+          label="That brings you to"
+          value={formatLongDate(startDate, today)}
+        />
+      </RowGroup>
+      <Footnote>
+        A cycle runs from the start of one period to the start of the next. Alcove uses up to{' '}
+        {SAMPLE_SIZE} of your latest cycles.
+      </Footnote>
       <Text variant="reading">
         It’s only a guess. Periods often come sooner or later, most of all in the first few years.
         It can’t tell you if you are pregnant, or stop a pregnancy.

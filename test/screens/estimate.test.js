@@ -74,6 +74,16 @@ describe('estimate card', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('explains the estimate from the latest start', async () => {
+    await renderTracker({ periods: buildPeriods(['2026-03-01', '2026-03-29']) });
+
+    await pressButton('How the estimate works');
+
+    expect(screen.getByLabelText('How the estimate works')).toHaveTextContent(
+      /29 March.*28 days.*26 April/,
+    );
+  });
+
   it('gives the range of irregular cycles', async () => {
     await renderTracker({ periods: buildPeriods(['2026-01-01', '2026-01-23', '2026-03-05']) });
 
