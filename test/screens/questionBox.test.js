@@ -37,6 +37,17 @@ describe('question list', () => {
     expect(screen.getByRole('checkbox', { name: /Can I swim/ })).toBeChecked();
   });
 
+  it('updates the unasked count when a question is ticked', async () => {
+    await renderQuestionBox([
+      buildQuestion({ text: 'Can I swim?' }),
+      buildQuestion({ text: 'Can I dive?' }),
+    ]);
+
+    await pressControl('checkbox', /Can I swim/);
+
+    expect(screen.getByRole('heading', { name: '1 question to ask' })).toBeOnTheScreen();
+  });
+
   it('lists unasked questions before asked ones', async () => {
     await renderQuestionBox([
       buildQuestion({ text: 'Newer', asked: true, createdAt: '2026-03-02T09:00:00.000Z' }),

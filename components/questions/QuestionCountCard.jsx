@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+
+import { Scene } from '@/components/illustrations/scenes/Scene';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { Text } from '@/components/ui/Text';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { formatCount } from '@/lib/format';
+
+export function QuestionCountCard({ unaskedCount }) {
+  const isCompact = useIsCompactLayout();
+  const hasUnasked = unaskedCount > 0;
+
+  return (
+    <Card hue="orange" className="flex-row items-center gap-1">
+      <View className="flex-1 gap-1">
+        <Heading variant="heading">
+          {hasUnasked ? `${formatCount(unaskedCount, 'question')} to ask` : 'You’ve asked them all'}
+        </Heading>
+        <Text variant="caption">
+          {hasUnasked
+            ? 'There’s no rush. Tick each one once you’ve asked it.'
+            : 'Add another whenever you like.'}
+        </Text>
+      </View>
+      {!isCompact && <Scene name="questions" height={80} />}
+    </Card>
+  );
+}

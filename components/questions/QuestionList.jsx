@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+
+import { QuestionCard } from '@/components/questions/QuestionCard';
+import { QuestionCountCard } from '@/components/questions/QuestionCountCard';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
+import { Footnote } from '@/components/ui/Footnote';
+import { ListBody } from '@/components/ui/ListBody';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { VISIBILITY_NOTICE } from '@/constants/notices';
+
+function openQuestionForm() {
+  router.navigate('/forms/question');
+}
+
+export function QuestionList({ questions, unaskedCount, onEndReached }) {
+  const visibilityNotice = <Footnote>{VISIBILITY_NOTICE}</Footnote>;
+
+  if (questions.length === 0) {
+    return (
+      <ScrollBody>
+        <EmptyState
+          scene="questions"
+          title="Wondering about something?"
+          message="Keep it here until you’re ready to ask a parent, carer, nurse or doctor."
+        >
+          <Button label="Add a question" onPress={openQuestionForm} />
+        </EmptyState>
+        {visibilityNotice}
+      </ScrollBody>
+    );
+  }
+  return (
+    <>
+      <ListBody
+        hasFloatingButton
+        data={questions}
+        renderItem={({ item }) => <QuestionCard question={item} />}
+        onEndReached={onEndReached}
+        ListHeaderComponent={<QuestionCountCard unaskedCount={unaskedCount} />}
+        ListFooterComponent={visibilityNotice}
+      />
+      <FloatingAddButton label="Add a question" onPress={openQuestionForm} />
+    </>
+  );
+}
