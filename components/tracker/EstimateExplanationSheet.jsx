@@ -48,8 +48,8 @@ export function EstimateExplanationSheet({ estimate, today, onClose }) {
         <CalculationRow
           icon={CalendarClock}
           hue="purple"
-          label="That brings you to"
-          value={formatLongDate(startDate, today)}
+          label="So your next one may start"
+          value={`Around ${formatLongDate(startDate, today)}`}
         />
       </RowGroup>
       <Footnote>
