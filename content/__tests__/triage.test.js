@@ -25,3 +25,14 @@ describe('checker next steps', () => {
     expect(fineItems.length / CHECKER_ITEMS.length).toBeGreaterThanOrEqual(1 / 3);
   });
 });
+
+describe('checker escalations', () => {
+  it.each([
+    ['dizzy-on-standing', /emergency.*could be pregnant/],
+    ['fainted-and-recovered', /emergency.*could be pregnant/],
+    ['one-early-period', /emergency.*feel faint/],
+    ['small-rash-from-product', /emergency.*tampon or cup/],
+  ])('%s names the sign that makes it an emergency', (checkerId, expectedPattern) => {
+    expect(findCheckerItem(checkerId).escalation).toMatch(expectedPattern);
+  });
+});
