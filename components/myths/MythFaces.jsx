@@ -50,12 +50,12 @@ function MythReminder({ myth }) {
 }
 
 export function MythFace({ entry }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <FaceLayout hue="orange" hint="Tap to see the fact">
-      {!isCompact && <GuideCover guideId={entry.guideId} height={170} />}
+      {!isCompactLayout && <GuideCover guideId={entry.guideId} hue="orange" height={170} />}
       <VerdictBadge hue="orange" icon={X} label={MYTH_LABEL} />
-      <Text variant={isCompact ? 'heading' : 'title'} className="text-center">
+      <Text variant={isCompactLayout ? 'heading' : 'title'} className="text-center">
         “{entry.myth}”
       </Text>
     </FaceLayout>
@@ -63,18 +63,18 @@ export function MythFace({ entry }) {
 }
 
 export function FactFace({ entry }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <FaceLayout
       hue="green"
-      header={!isCompact && <MythReminder myth={entry.myth} />}
+      header={!isCompactLayout && <MythReminder myth={entry.myth} />}
       hint="Swipe for the next myth"
     >
       <VerdictBadge hue="green" icon={Check} label="Fact" />
       <Text
-        variant={isCompact ? 'reading' : 'heading'}
+        variant={isCompactLayout ? 'reading' : 'heading'}
         weight="semibold"
-        className={isCompact ? 'text-left' : 'text-center'}
+        className={isCompactLayout ? 'text-left' : 'text-center'}
       >
         {entry.fact}
       </Text>

@@ -1,13 +1,29 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
+import { CoverPanel } from '@/components/learn/CoverPanel';
 import { HeaderButton } from '@/components/navigation/HeaderButton';
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Chip } from '@/components/ui/Chip';
+import { RadioRow } from '@/components/ui/RadioRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { RowLabel } from '@/components/ui/RowLabel';
 import { GUIDES } from '@/content/guides';
 import MYTHS from '@/content/myths.json';
+import { formatCount } from '@/lib/format';
 
-const GUIDES_WITH_MYTHS = GUIDES.filter(({ id }) => MYTHS.some((myth) => myth.guideId === id));
+function countMyths(guide) {
+  return MYTHS.filter((myth) => myth.guideId === guide.id).length;
+}
+
+const GUIDES_WITH_MYTHS = GUIDES.filter((guide) => countMyths(guide) > 0);
+
+function TopicRow({ guide, isSelected, onPress }) {
+  return (
+    <RadioRow isSelected={isSelected} onPress={onPress} className="py-2 pl-2">
+      <CoverPanel guideId={guide.id} coverHeight={44} className="h-12 w-14 rounded-lg" />
+      <RowLabel title={guide.title} subtitle={formatCount(countMyths(guide), 'myth')} />
+    </RadioRow>
+  );
+}
 
 /** A header button that opens a sheet of guides, and calls `onSelect` with the chosen guide's id. */
 export function MythTopicPicker({ selectedGuideId, onSelect }) {
@@ -23,17 +39,16 @@ export function MythTopicPicker({ selectedGuideId, onSelect }) {
       <HeaderButton label="Topics" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <BottomSheet title="Jump to a topic" onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label="Topics" className="flex-row flex-wrap gap-2">
-            {GUIDES_WITH_MYTHS.map(({ id, title }) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={title}
-                isSelected={id === selectedGuideId}
-                onPress={() => selectGuide(id)}
+          <RowGroup role="radiogroup" aria-label="Topics">
+            {GUIDES_WITH_MYTHS.map((guide) => (
+              <TopicRow
+                key={guide.id}
+                guide={guide}
+                isSelected={guide.id === selectedGuideId}
+                onPress={() => selectGuide(guide.id)}
               />
             ))}
-          </View>
+          </RowGroup>
         </BottomSheet>
       )}
     </>

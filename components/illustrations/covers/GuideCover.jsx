@@ -40,12 +40,12 @@ const COVER_COMPONENTS = {
   'online-safety': OnlineSafetyCover,
 };
 
-/** Decorative 8:5 cover for `guideId`. It is transparent, so the caller paints the hue's surface. */
-export function GuideCover({ guideId, height }) {
+/** Decorative 8:5 cover for `guideId`. It is transparent, so the caller paints the `hue` surface. */
+export function GuideCover({ guideId, height, hue = GUIDE_HUES[guideId] }) {
   const CoverComponent = COVER_COMPONENTS[guideId];
 
   return (
-    <ArchCanvas hue={GUIDE_HUES[guideId]} height={height}>
+    <ArchCanvas hue={hue} height={height}>
       <CoverComponent />
     </ArchCanvas>
   );
