@@ -39,11 +39,12 @@ export const CARER_ARTICLE_COVERS = {
   'if-a-child-tells-you-of-harm': { guideId: 'personal-boundaries' },
 };
 
-export const STARTER_TOPIC_HUES = {
-  'Growing up': 'green',
-  Periods: 'purple',
-  Feelings: 'blue',
-  'Food and body image': 'orange',
-  'Friends and boundaries': 'amber',
-  'Life online': 'teal',
+/** Keyed by the `topic` of a conversation starter. `guideId` selects the cover of its banner. */
+export const STARTER_TOPIC_STYLES = {
+  'Growing up': { hue: 'green', guideId: 'growth' },
+  Periods: { hue: 'purple', guideId: 'period-products' },
+  Feelings: { hue: 'blue', guideId: 'feelings' },
+  'Food and body image': { hue: 'orange', guideId: 'body-image' },
+  'Friends and boundaries': { hue: 'amber', guideId: 'personal-boundaries' },
+  'Life online': { hue: 'teal', guideId: 'online-safety' },
 };

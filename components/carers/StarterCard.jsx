@@ -1,25 +1,30 @@
 import Copy from 'lucide-react-native/icons/copy';
+import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useCopyText } from '@/hooks/carers/useCopyText';
 
+/** A conversation starter in a speech bubble, beside its copy button. */
 export function StarterCard({ text, hue }) {
   const copyText = useCopyText();
   return (
-    <Card hue={hue} className="pb-1">
-      <Text variant="reading" weight="medium">
-        “{text}”
-      </Text>
-      <Button
-        variant="link"
-        icon={Copy}
-        label="Copy"
+    <View className="flex-row items-center gap-2.5">
+      <Card className="flex-1 rounded-bl py-3">
+        <Text variant="reading">“{text}”</Text>
+      </Card>
+      <Touchable
         aria-label={`Copy: ${text}`}
         onPress={() => copyText(text)}
-        className="self-end"
-      />
-    </Card>
+        className="items-center gap-0.5"
+      >
+        <IconTile icon={Copy} hue={hue} />
+        <Text variant="footnote" weight="semibold" color={hue}>
+          Copy
+        </Text>
+      </Touchable>
+    </View>
   );
 }

@@ -9,15 +9,16 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sprout from 'lucide-react-native/icons/sprout';
 
+/** Keyed by the `topic` of a checker item. `guideId` selects the cover of the topic's banner. */
 export const TOPIC_STYLES = {
-  'growing-up': { icon: Sprout, hue: 'green' },
-  breasts: { icon: Shirt, hue: 'amber' },
-  'hair-and-skin': { icon: Sparkles, hue: 'teal' },
-  'discharge-and-wee': { icon: Droplets, hue: 'blue' },
-  periods: { icon: CalendarDays, hue: 'purple' },
-  'period-pain': { icon: Flame, hue: 'purple' },
-  'period-products': { icon: ShoppingBag, hue: 'purple' },
-  'food-and-sleep': { icon: Apple, hue: 'green' },
-  feelings: { icon: CloudSun, hue: 'blue' },
-  safety: { icon: Shield, hue: 'teal' },
+  'growing-up': { icon: Sprout, hue: 'green', guideId: 'growth' },
+  breasts: { icon: Shirt, hue: 'amber', guideId: 'breast-development' },
+  'hair-and-skin': { icon: Sparkles, hue: 'teal', guideId: 'body-hair' },
+  'discharge-and-wee': { icon: Droplets, hue: 'blue', guideId: 'discharge' },
+  periods: { icon: CalendarDays, hue: 'purple', guideId: 'first-period' },
+  'period-pain': { icon: Flame, hue: 'purple', guideId: 'period-pain' },
+  'period-products': { icon: ShoppingBag, hue: 'purple', guideId: 'period-products' },
+  'food-and-sleep': { icon: Apple, hue: 'green', guideId: 'food' },
+  feelings: { icon: CloudSun, hue: 'blue', guideId: 'feelings' },
+  safety: { icon: Shield, hue: 'teal', guideId: 'personal-boundaries' },
 };

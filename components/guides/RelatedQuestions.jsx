@@ -17,7 +17,7 @@ export function RelatedQuestions({ guideId }) {
   return (
     <Section title="Questions people ask">
       {visibleItems.map((item) => (
-        <CheckerRow key={item.id} item={item} />
+        <CheckerRow key={item.id} item={item} hasIcon={false} />
       ))}
       {hiddenCount > 0 && (
         <Button

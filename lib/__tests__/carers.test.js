@@ -1,4 +1,8 @@
-import { CARER_ARTICLE_COVERS, CARER_ARTICLE_GROUPS, STARTER_TOPIC_HUES } from '@/constants/carers';
+import {
+  CARER_ARTICLE_COVERS,
+  CARER_ARTICLE_GROUPS,
+  STARTER_TOPIC_STYLES,
+} from '@/constants/carers';
 import CARER_ARTICLES from '@/content/carerArticles.json';
 import { formatArticleText, STARTER_TOPICS } from '@/lib/carers';
 
@@ -15,8 +19,8 @@ describe('carer content', () => {
     expect(Object.keys(CARER_ARTICLE_COVERS).sort()).toEqual(SORTED_ARTICLE_IDS);
   });
 
-  it('has a hue for each conversation starter topic', () => {
-    expect(Object.keys(STARTER_TOPIC_HUES)).toEqual(STARTER_TOPICS);
+  it('has a style for each conversation starter topic', () => {
+    expect(Object.keys(STARTER_TOPIC_STYLES)).toEqual(STARTER_TOPICS);
   });
 });
 
