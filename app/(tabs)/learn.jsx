@@ -5,12 +5,12 @@ import { SearchResults } from '@/components/search/SearchResults';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 export default function LearnRoute() {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <TabScreen title="Learn">
       <SearchableBody
         label="Search guides, questions and words"
-        placeholder={isCompact ? 'Search' : undefined}
+        placeholder={isCompactLayout ? 'Search' : undefined}
         ResultsComponent={SearchResults}
       >
         <LearnOverview />

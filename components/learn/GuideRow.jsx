@@ -11,13 +11,17 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 /** Opens a guide. The optional `caption` is shown above its title. */
 export function GuideRow({ guideId, caption }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Touchable
       onPress={() => openGuide(guideId)}
       className="flex-row overflow-hidden rounded-card bg-card"
     >
-      <CoverPanel guideId={guideId} coverHeight={70} className={isCompact ? 'w-20' : 'w-28'} />
+      <CoverPanel
+        guideId={guideId}
+        coverHeight={70}
+        className={isCompactLayout ? 'w-20' : 'w-28'}
+      />
       <View className="flex-1 flex-row items-center gap-1 py-2.5 pl-3 pr-4">
         <View className="flex-1">
           {caption ? (

@@ -40,17 +40,21 @@ function CheckerBanner() {
 }
 
 function MenuTile({ title, icon, hue, href }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Touchable
       onPress={() => router.navigate(href)}
       className={mergeClassNames(
         'flex-1 items-center rounded-card bg-card py-2',
-        isCompact ? 'gap-1 px-1.5' : 'flex-row gap-2.5 pl-2.5 pr-1.5',
+        isCompactLayout ? 'gap-1 px-1.5' : 'flex-row gap-2.5 pl-2.5 pr-1.5',
       )}
     >
       <IconTile icon={icon} hue={hue} />
-      <Text variant="caption" weight="semibold" className={isCompact ? 'text-center' : 'flex-1'}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        className={isCompactLayout ? 'text-center' : 'flex-1'}
+      >
         {title}
       </Text>
     </Touchable>

@@ -27,7 +27,7 @@ function getOptionStatus(optionIndex, selectedIndex, correctIndex) {
 export function QuizQuestion({ question, selectedIndex, onSelect }) {
   const { guideId, prompt, options, correctIndex } = question;
   const { isMotionReduced } = useAppTheme();
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   const playHapticPulse = useHapticPulse();
   const scrollRef = useRef(null);
   useAnnouncement(prompt);
@@ -45,7 +45,9 @@ export function QuizQuestion({ question, selectedIndex, onSelect }) {
   return (
     // An answer disables every option, so a keyboard can scroll only if the body takes focus itself.
     <ScrollBody ref={scrollRef} tabIndex={0}>
-      {!isCompact && <CoverPanel guideId={guideId} coverHeight={104} className="rounded-card" />}
+      {!isCompactLayout && (
+        <CoverPanel guideId={guideId} coverHeight={104} className="rounded-card" />
+      )}
       <Heading variant="heading" className="py-1.5">
         {prompt}
       </Heading>

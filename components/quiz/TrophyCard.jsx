@@ -5,10 +5,10 @@ import { GradientCard } from '@/components/ui/GradientCard';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 export function TrophyCard({ children }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <GradientCard hues={['amber', 'orange']} className="items-center gap-3 pt-2">
-      <Scene name="trophy" hue="amber" height={isCompact ? 90 : 130} />
+      <Scene name="trophy" hue="amber" height={isCompactLayout ? 90 : 130} />
       <View className="items-center gap-1 self-stretch">{children}</View>
     </GradientCard>
   );

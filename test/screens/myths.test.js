@@ -125,7 +125,7 @@ describe('myth deck', () => {
     await renderSecondCard();
 
     await pressButton('Topics');
-    await pressControl('radio', 'Breasts and bras');
+    await pressControl('radio', /Breasts and bras/);
 
     expect(screen.getByText('“Both breasts always grow at the same speed.”')).toBeOnTheScreen();
   });

@@ -7,8 +7,8 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 /** Half-width grid cell: `children` on a tile, above the caption of `item`. A row when compact. */
 export function DiagramCell({ item, hue, children }) {
-  const isCompact = useIsCompactLayout();
-  if (isCompact) {
+  const isCompactLayout = useIsCompactLayout();
+  if (isCompactLayout) {
     return (
       <DiagramRow item={item} hue={hue}>
         {children}
