@@ -2,6 +2,9 @@ import { getTerms } from '@/lib/search/analyzer';
 
 const CONDITION_SEPARATOR = ' + ';
 const CLASS_REFERENCE_OR_PHRASE = /<(\w+)>|\w+(?: \w+)*/g;
+// V8 compiles a regular expression once for one-byte strings and again for two-byte strings. This
+// separator makes every input two-byte, so that no later keystroke recompiles all the patterns.
+const LINE_SEPARATOR = '\u2028';
 
 function joinTokens(tokens) {
   return tokens.map(({ term }) => term).join(' ');
@@ -51,7 +54,7 @@ export function compileSafetyRules(rules, wordClasses, tokenize) {
  */
 export function matchSafetyRules(compiledRules, tier, tokens) {
   // The second line omits stop words, so that "not safe" matches "I don’t feel safe".
-  const text = ` ${joinTokens(tokens)} \n ${getTerms(tokens).join(' ')} `;
+  const text = ` ${joinTokens(tokens)} ${LINE_SEPARATOR} ${getTerms(tokens).join(' ')} `;
   const isMatch = (conditions) => conditions.every((condition) => condition.test(text));
   return compiledRules.filter((rule) => rule[tier].some(isMatch)).map(({ checkerId }) => checkerId);
 }
