@@ -1,7 +1,15 @@
+import { EmergencyAnswerList } from '@/components/search/EmergencyAnswerList';
 import { SearchFallback } from '@/components/search/SearchFallback';
 import { hasSearchTerms } from '@/lib/search';
 
 export function EmptySearchResults({ query }) {
-  const title = hasSearchTerms(query) ? 'Nothing found' : 'Keep typing';
-  return <SearchFallback title={title} query={query} />;
+  if (!hasSearchTerms(query)) {
+    return <SearchFallback title="Keep typing" query={query} />;
+  }
+  return (
+    <>
+      <SearchFallback title="Nothing found" query={query} />
+      <EmergencyAnswerList />
+    </>
+  );
 }

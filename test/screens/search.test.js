@@ -93,6 +93,20 @@ describe('search fallback', () => {
     expect(screen).toHavePathname('/help');
   });
 
+  it('links to an emergency answer when nothing is found', async () => {
+    await renderCheckerSearch('verrucas');
+
+    await pressButton(/taken too much medicine/);
+
+    expect(screen).toHavePathname('/checker/overdose-or-poisoning');
+  });
+
+  it('lists no emergency answer while the query has only stop words', async () => {
+    await renderCheckerSearch('why do I');
+
+    expect(screen.queryByText('Needs help right now')).not.toBeOnTheScreen();
+  });
+
   it('saves the trimmed query as a question', async () => {
     const { sqlite } = await renderCheckerSearch(' verrucas ');
 
