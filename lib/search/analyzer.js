@@ -4,6 +4,8 @@ import { stemWord } from '@/lib/search/stemWord';
 
 // Includes a final "d" or "ll", so that "od’d" and "I’ll" do not become "odd" and "ill".
 const APOSTROPHE = /['‘’ʼ`´](d\b|ll\b)?/g;
+// The dots between single letters, as in "t.s.s".
+const ABBREVIATION_DOT = /\b([a-z])\.(?=[a-z]\b)/g;
 const REPEATED_LETTER = /([a-z])\1{2,}/g;
 // A number ends before its unit, as in "500mg", but "k1ll" is one word.
 const WORD = /\d+|[a-z][a-z\d]*/g;
@@ -14,6 +16,7 @@ export function splitWords(text) {
     .toLowerCase()
     .replace(APOSTROPHE, '')
     .replaceAll('*', '')
+    .replace(ABBREVIATION_DOT, '$1')
     .replace(REPEATED_LETTER, '$1');
   return normalizedText.match(WORD) ?? [];
 }

@@ -26,6 +26,10 @@ describe('tokenize', () => {
     expect(analyzeText('passing out')).toEqual(['faint']);
   });
 
+  it('joins the letters of a dotted abbreviation', () => {
+    expect(analyzeText('T.S.S.')).toEqual(['tss']);
+  });
+
   it('prefers the longest synonym', () => {
     expect(analyzeText('bad breath')).toEqual(['halitosis']);
   });
