@@ -2,6 +2,7 @@ import { Portal } from '@rn-primitives/portal';
 import { useEffect, useId } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
+import { hideToast } from '@/components/ui/toast';
 import { useIsHiddenByLock } from '@/context/HiddenByLockContext';
 import { registerOverlay } from '@/stores/overlayStore';
 
@@ -13,6 +14,8 @@ export function Overlay({ onBackdropPress, children }) {
   const portalName = useId();
   const isHiddenByLock = useIsHiddenByLock();
   useEffect(() => registerOverlay(), []);
+  // Toasts draw above overlays so that errors stay visible. An earlier toast would cover a button.
+  useEffect(() => hideToast(), []);
 
   // Mounted dialog content would take Android's back button and screen reader focus from the lock
   // screen. The component that opened it keeps its state, so it reappears on unlock.
