@@ -11,8 +11,13 @@ const CACHE_DIRECTORY_NAMES = [SHARE_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
 const JSON_FILE_TYPE = { mimeType: 'application/json', UTI: 'public.json' };
 const PDF_FILE_TYPE = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 
-const A4_SIZE_POINTS = { width: 595, height: 842 };
-const IOS_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+// Lengths are in points. Without `textZoom`, Android can apply the system's font scale to the page.
+const A4_PRINT_OPTIONS = {
+  width: 595,
+  height: 842,
+  margins: { top: 40, right: 40, bottom: 40, left: 40 },
+  textZoom: 100,
+};
 
 /** Deletes every file that sharing, printing or picking has left in the cache. */
 export async function clearCachedFiles() {
@@ -38,14 +43,18 @@ async function createShareableFile(fileName, writeFile) {
   }
 }
 
+/** Deletes the shared file on iOS. On Android, the receiving app can read it at any later time. */
+export async function revokeSharedFile() {
+  if (Platform.OS === 'ios') {
+    await clearCachedFiles();
+  }
+}
+
 async function shareFile(file, fileType) {
   try {
     await shareAsync(file.uri, fileType);
   } finally {
-    // On Android, the receiving app can read the file after `shareAsync` has resolved.
-    if (Platform.OS === 'ios') {
-      await clearCachedFiles();
-    }
+    await revokeSharedFile();
   }
 }
 
@@ -61,7 +70,7 @@ export async function shareJsonFile({ fileName, text }) {
  */
 export async function sharePdfFile({ fileName, html }) {
   const file = await createShareableFile(fileName, async (destination) => {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: IOS_MARGIN_POINTS });
+    const { uri } = await printToFileAsync({ html, ...A4_PRINT_OPTIONS });
     await new File(uri).move(destination);
   });
   await shareFile(file, PDF_FILE_TYPE);

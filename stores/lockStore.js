@@ -53,3 +53,7 @@ export function runWhenUnlocked(callback) {
     }
   });
 }
+
+export function waitUntilUnlocked() {
+  return new Promise((resolve) => runWhenUnlocked(resolve));
+}

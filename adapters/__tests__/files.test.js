@@ -6,7 +6,13 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { clearCachedFiles, pickFile, shareJsonFile, sharePdfFile } from '@/adapters/files';
+import {
+  clearCachedFiles,
+  pickFile,
+  revokeSharedFile,
+  shareJsonFile,
+  sharePdfFile,
+} from '@/adapters/files';
 import { SimulatedError } from '@/test/SimulatedError';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -93,7 +99,7 @@ describe('sharePdfFile', () => {
     printToFileAsync.mockImplementation(async () => createCachedFile('Print/random.pdf', '%PDF'));
   });
 
-  it('renders the HTML at A4 with margins', async () => {
+  it('renders the HTML unscaled on an A4 page with margins', async () => {
     await sharePdfFile({ fileName: 'summary.pdf', html: '<p>Summary</p>' });
 
     expect(printToFileAsync).toHaveBeenCalledWith({
@@ -101,6 +107,7 @@ describe('sharePdfFile', () => {
       width: 595,
       height: 842,
       margins: { top: 40, right: 40, bottom: 40, left: 40 },
+      textZoom: 100,
     });
   });
 
@@ -116,6 +123,16 @@ describe('sharePdfFile', () => {
     await sharePdfFile({ fileName: 'summary.pdf', html: '' });
 
     expect(listCachedFileNames()).not.toContain('random.pdf');
+  });
+});
+
+describe('revokeSharedFile', () => {
+  it('keeps the file of an open share sheet on Android only', async () => {
+    createCachedFile('Exports/alcove.json');
+
+    await revokeSharedFile();
+
+    expect(listCachedFileNames()).toEqual(expected.fileNamesAfterSharing);
   });
 });
 

@@ -11,6 +11,9 @@ function downloadFile(fileName, text, mimeType) {
 /** The preview writes no cached files. */
 export async function clearCachedFiles() {}
 
+/** A download cannot be revoked. */
+export async function revokeSharedFile() {}
+
 export async function shareJsonFile({ fileName, text }) {
   downloadFile(fileName, text, 'application/json');
 }

@@ -3,15 +3,19 @@ import { Keyboard } from 'react-native';
 
 import { useAdapters } from '@/context/AdaptersContext';
 
-/** Closes the keyboard and the iOS in-app browser, which the system draws above the lock screen. */
+/**
+ * The system draws the keyboard, the iOS in-app browser and the iOS share sheet above the lock screen.
+ * This closes the first two. The share sheet cannot be closed from code, so it loses its file instead.
+ */
 export function useDismissNativeViews() {
-  const { links } = useAdapters();
+  const { files, links } = useAdapters();
 
   useEffect(() => {
+    files.revokeSharedFile().catch(console.error);
     links.closeBrowser();
     Keyboard.dismiss();
     // A field with `autoFocus` can still mount behind the lock screen.
     const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
     return () => subscription.remove();
-  }, [links]);
+  }, [files, links]);
 }

@@ -19,6 +19,7 @@ export function createFakeFiles() {
       files.cachedFiles = [file];
     }),
     sharePdfFile: jest.fn(async () => {}),
+    revokeSharedFile: jest.fn(async () => {}),
     pickFile: jest.fn(async (readBlob) => {
       const blob = await files.pickedBlob;
       return blob === null ? null : readBlob(blob);

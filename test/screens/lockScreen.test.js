@@ -340,6 +340,15 @@ describe('system views', () => {
     expect(dismissKeyboard).toHaveBeenCalled();
   });
 
+  it('revokes the file of a share sheet on lock', async () => {
+    const { files } = await renderUnlockedApp();
+    files.revokeSharedFile.mockClear();
+
+    await setAppState('background');
+
+    expect(files.revokeSharedFile).toHaveBeenCalledTimes(1);
+  });
+
   it('closes the in-app browser on lock', async () => {
     const { links } = await renderUnlockedApp();
     links.closeBrowser.mockClear();
