@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useNavigationContainerRef } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
 
 import { hideToast } from '@/components/ui/toast';
 import { useDatabase, useSetDatabase } from '@/context/DatabaseContext';
@@ -17,9 +18,13 @@ export function useReplaceUserData() {
   const navigationRef = useNavigationContainerRef();
 
   // Only the current root route can be a target. If `onboarded` changes, RootStack's guards swap it.
-  function resetNavigationStack() {
-    const name = useSettingsStore.getState().onboarded ? '(tabs)' : 'onboarding';
-    navigationRef.reset({ routes: [{ name }] });
+  // `router.dismissTo` is queued, so it would run after that swap.
+  function popToRootRoute() {
+    navigationRef.dispatch(
+      useSettingsStore.getState().onboarded
+        ? StackActions.popTo('(tabs)', { screen: 'index' })
+        : StackActions.popTo('onboarding'),
+    );
   }
 
   return async function replaceUserData(write) {
@@ -28,8 +33,8 @@ export function useReplaceUserData() {
       return getSettings(sql);
     });
 
-    // React batches these updates, so the old screens unmount without receiving `nextDatabase`.
-    resetNavigationStack();
+    // React batches these updates, so the popped screens unmount without receiving `nextDatabase`.
+    popToRootRoute();
     hideToast();
     queryClient.resetQueries();
     useSettingsStore.setState(settings);

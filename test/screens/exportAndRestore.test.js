@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { doublePressControl, enterText, pressButton } from '@/test/actions';
-import { enterPin, renderUnlockedApp } from '@/test/builders/lock';
+import { doublePressControl, enterText, pressButton, pressControl } from '@/test/actions';
+import { backgroundAndResumeApp, enterPin, renderUnlockedApp } from '@/test/builders/lock';
 import { buildExportBlob, buildRecord, buildSeedRecords } from '@/test/builders/userData';
 import { dumpTables } from '@/test/databaseContents';
 import { setAppState } from '@/test/deviceEvents';
@@ -108,6 +108,30 @@ describe('export', () => {
   });
 });
 
+describe('locking while an export is being read', () => {
+  async function startExportAndLock(pin) {
+    const adapters = await renderUnlockedApp({ pin, url: '/settings/export' });
+    // A synchronous press leaves the database read pending.
+    fireEvent.press(screen.getByRole('button', { name: 'Export my data' }));
+    await backgroundAndResumeApp();
+    return adapters;
+  }
+
+  it('opens no share sheet above the lock screen', async () => {
+    const { files } = await startExportAndLock('2580');
+
+    expect(files.shareJsonFile).not.toHaveBeenCalled();
+  });
+
+  it('opens the share sheet on unlock', async () => {
+    const { files } = await startExportAndLock('2580');
+
+    await enterPin('2580');
+
+    expect(files.shareJsonFile).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('file selection', () => {
   it('previews the export date and record counts', async () => {
     const { files } = await renderApp({ url: '/restore' });
@@ -185,6 +209,25 @@ describe('restore', () => {
     expect(screen.getByRole('checkbox')).toHaveTextContent(/New question/);
   });
 
+  it('leads from Settings to Home', async () => {
+    const { files } = await renderApp({ url: '/me' });
+    await pressButton(/^Settings/);
+
+    await restoreFile(files);
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('removes the old records from a tab that stays mounted', async () => {
+    const dayLogs = [buildRecord('dayLogs', { date: '2026-03-10' })];
+    const { files } = await renderApp({ url: '/tracker', records: { dayLogs } });
+
+    await restoreFile(files, { dayLogs: [] });
+    await pressControl('tab', 'Tracker');
+
+    expect(screen.getByRole('button', { name: 'Tuesday 10 March' })).toBeOnTheScreen();
+  });
+
   it('applies the file’s settings without a restart', async () => {
     const { files } = await renderApp({ settings: { theme: 'light' } });
 
@@ -236,6 +279,16 @@ describe('restore', () => {
 
     expect(screen.getByText(/Couldn’t restore/)).toBeOnTheScreen();
     expect(dumpTables(sqlite)).toEqual(expectedTables);
+  });
+
+  it('hides the error toast when the confirmation opens again', async () => {
+    const { files, sqlite } = await renderApp();
+    sqlite.failStatements(/INSERT INTO "focusSessions"/);
+    await restoreFile(files);
+
+    await pressButton('Restore this file');
+
+    expect(screen.queryByText(/Couldn’t restore/)).not.toBeOnTheScreen();
   });
 
   it('keeps the old rows when the process is killed during the transaction', async () => {
