@@ -5,6 +5,7 @@ import { closeLockForm, LockFormScreen } from '@/components/lock/LockFormScreen'
 import { NewPinEntry } from '@/components/lock/NewPinEntry';
 import { ReinstallWarning } from '@/components/lock/ReinstallWarning';
 import { showToast } from '@/components/ui/toast';
+import { useBackgroundListener } from '@/hooks/lock/useBackgroundListener';
 import { useSetPin } from '@/hooks/lock/useLockSettings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -12,8 +13,12 @@ import { useSettingsStore } from '@/stores/settingsStore';
 export default function SetPinRoute() {
   // Read once, because saving a first PIN enables the lock while this route is still closing.
   const [hasCurrentPin] = useState(() => useSettingsStore.getState().lockEnabled);
-  const [step, setStep] = useState(hasCurrentPin ? 'currentPin' : 'warning');
+  const initialStep = hasCurrentPin ? 'currentPin' : 'warning';
+  const [step, setStep] = useState(initialStep);
   const setPin = useSetPin();
+
+  // Whoever unlocks next may have used biometrics, without knowing the current PIN.
+  useBackgroundListener(() => setStep(initialStep));
 
   const [submitPin] = useAsyncAction(async (pin) => {
     await setPin(pin);

@@ -33,6 +33,10 @@ function DisabledLockSettings() {
 
 function EnabledLockSettings() {
   const biometricType = useBiometricType();
+  const isBiometricsEnabled = useSettingsStore((settings) => settings.biometrics);
+  // An enabled setting stays visible with nothing enrolled, because it applies to later enrolments.
+  const hasBiometricsSwitch = biometricType !== null || isBiometricsEnabled;
+
   return (
     <>
       <SceneCard
@@ -42,7 +46,7 @@ function EnabledLockSettings() {
         message="Every time Alcove opens, it checks that it’s really you first."
       />
       <RowGroup>
-        {biometricType && <BiometricsSwitch biometricType={biometricType} />}
+        {hasBiometricsSwitch && <BiometricsSwitch biometricType={biometricType} />}
         <MenuRow icon={KeyRound} hue="amber" title="Change PIN" onPress={openSetPinForm} />
         <MenuRow
           icon={LockKeyholeOpen}

@@ -11,11 +11,12 @@ import { useSettingsStore } from '@/stores/settingsStore';
 const SHARED_DEVICE_WARNING = {
   title: 'Turn on quick unlock?',
   description:
-    'Anyone whose face or fingerprint is saved on this phone will be able to open Alcove too.',
+    'Anyone whose face or fingerprint is saved on this phone, now or later, will be able to open Alcove too.',
   confirmLabel: 'Turn on',
   cancelLabel: 'Keep PIN only',
 };
 
+/** `biometricType` is `null` if nothing is enrolled. */
 export function BiometricsSwitch({ biometricType }) {
   const isEnabled = useSettingsStore((settings) => settings.biometrics);
   const updateSettings = useUpdateSettings();
@@ -31,9 +32,9 @@ export function BiometricsSwitch({ biometricType }) {
 
   return (
     <SwitchRow
-      leading={<IconTile icon={BIOMETRIC_ICONS[biometricType]} hue="purple" />}
+      leading={<IconTile icon={BIOMETRIC_ICONS[biometricType ?? 'fingerprint']} hue="purple" />}
       title="Quick unlock"
-      subtitle={`Use your ${biometricType}`}
+      subtitle={`Use your ${biometricType ?? 'face or fingerprint'}`}
       value={isEnabled}
       onValueChange={toggleBiometrics}
     />

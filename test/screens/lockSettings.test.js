@@ -83,6 +83,16 @@ describe('changing the PIN', () => {
     expect(screen.getByText('App lock is on')).toBeOnTheScreen();
   });
 
+  it('asks for the current PIN again after a lock', async () => {
+    await renderUnlockedApp({ pin: '2580', url: '/forms/set-pin' });
+    await enterPin('2580');
+
+    await backgroundAndResumeApp();
+    await enterPin('2580');
+
+    expect(screen.getByText('The one you use now')).toBeOnTheScreen();
+  });
+
   it('refuses the previous PIN', async () => {
     await changePinAndLock('2580', '1379');
 
@@ -174,6 +184,12 @@ describe('biometrics switch', () => {
     await renderUnlockedApp({ url: '/settings/lock' });
 
     expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
+  });
+
+  it('stays visible while it is on with nothing enrolled', async () => {
+    await renderUnlockedApp({ url: '/settings/lock', settings: { biometrics: true } });
+
+    expect(screen.getByRole('switch', { name: /Quick unlock/ })).toBeChecked();
   });
 
   it('warns that anyone enrolled on the phone can unlock', async () => {
