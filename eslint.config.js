@@ -56,6 +56,26 @@ const DEVELOPMENT_IMPORTS = {
   message: 'App code must not import development code.',
 };
 
+const UNSUPPORTED_PROPERTIES = [
+  'Segmenter',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'toSorted',
+  'groupBy',
+].map((property) => ({ property, message: 'Hermes may lack it.' }));
+const LOCK_BYPASS_PROPERTIES = [
+  {
+    object: 'BackHandler',
+    property: 'addEventListener',
+    message: 'It runs behind the app lock. Use useHardwareBack.',
+  },
+  ...['announceForAccessibility', 'announceForAccessibilityWithOptions'].map((property) => ({
+    property,
+    message: 'It speaks behind the app lock. Use useAnnouncement or announceMessage.',
+  })),
+];
+
 function restrictClasses(classPatterns, message) {
   const pattern = `/(^|[\\s:])(${classPatterns.join('|')})(\\s|$)/`;
   return {
@@ -99,17 +119,7 @@ module.exports = defineConfig([
         'window',
         'document',
       ],
-      'no-restricted-properties': [
-        'error',
-        ...[
-          'Segmenter',
-          'PluralRules',
-          'RelativeTimeFormat',
-          'ListFormat',
-          'toSorted',
-          'groupBy',
-        ].map((property) => ({ property, message: 'Hermes may lack it.' })),
-      ],
+      'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES, ...LOCK_BYPASS_PROPERTIES],
       'no-restricted-syntax': [
         'error',
         restrictClasses(BROWSER_ONLY_CLASSES, 'This class works only in a browser.'),
@@ -135,6 +145,10 @@ module.exports = defineConfig([
   {
     files: ['components/ui/{Text,TextInput}.jsx'],
     rules: restrictImports({ paths: RESTRICTED_PATHS }),
+  },
+  {
+    files: ['hooks/{useAnnouncement,useHardwareBack}.js', 'components/ui/announcements.js'],
+    rules: { 'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES] },
   },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
   {
