@@ -1,60 +1,49 @@
-import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
+import { View } from 'react-native';
 
-import { SummaryDocument } from '@/components/summary/SummaryDocument';
-import { Button } from '@/components/ui/Button';
+import { ScreenFooter } from '@/components/navigation/ScreenFooter';
+import { ShareSummaryButton } from '@/components/summary/ShareSummaryButton';
+import { CountCard, NoteCard, PeriodsCard, QuestionsCard } from '@/components/summary/SummaryCards';
+import { SummaryHeader } from '@/components/summary/SummaryHeader';
+import { SummaryOptions } from '@/components/summary/SummaryOptions';
 import { Footnote } from '@/components/ui/Footnote';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { showErrorToast } from '@/components/ui/toast';
-import { useAdapters } from '@/context/AdaptersContext';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { Heading } from '@/components/ui/Heading';
+import { ListBody } from '@/components/ui/ListBody';
+import { SUMMARY_LABELS, SUMMARY_NOTICE } from '@/constants/summary';
 import { buildSummary } from '@/lib/summary/buildSummary';
-import { renderSummaryHtml } from '@/lib/summary/renderSummaryHtml';
+
+const DEFAULT_OPTIONS = { includesQuestions: true, includesNotes: false };
 
 export function SummaryBody({ periods, dayLogs, questions, today }) {
-  const { files } = useAdapters();
-  const [includesQuestions, setIncludesQuestions] = useState(true);
-  const [includesNotes, setIncludesNotes] = useState(false);
-  const summary = buildSummary({
-    periods,
-    dayLogs,
-    questions: includesQuestions ? questions : [],
-    includesNotes,
-    today,
-  });
-
-  const [sharePdf, isSharing] = useAsyncAction(
-    () =>
-      files.sharePdfFile({
-        fileName: `alcove-summary-${today}.pdf`,
-        html: renderSummaryHtml(summary),
-      }),
-    { onError: () => showErrorToast('Couldn’t make the PDF, try again') },
-  );
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const summary = buildSummary({ periods, dayLogs, questions, options, today });
 
   return (
-    <ScrollBody>
-      <RowGroup>
-        {questions.length > 0 && (
-          <SwitchRow
-            title="Include my questions"
-            subtitle="The ones for a nurse or doctor"
-            value={includesQuestions}
-            onValueChange={setIncludesQuestions}
-          />
-        )}
-        <SwitchRow
-          title="Include my notes"
-          subtitle="What you wrote in the Tracker"
-          value={includesNotes}
-          onValueChange={setIncludesNotes}
-        />
-      </RowGroup>
-      <Button label="Share as a PDF" icon={Share} isBusy={isSharing} onPress={sharePdf} />
-      <Footnote>Anyone with the PDF can read it. You can just show this screen instead.</Footnote>
-      <SummaryDocument summary={summary} />
-    </ScrollBody>
+    <>
+      <ListBody
+        ListHeaderComponent={
+          <View className="gap-2.5">
+            <SummaryHeader dates={summary.dates} highlights={summary.highlights} />
+            <SummaryOptions
+              options={options}
+              hasQuestions={questions.length > 0}
+              onChange={setOptions}
+            />
+            {summary.questions.length > 0 && <QuestionsCard questions={summary.questions} />}
+            <PeriodsCard rows={summary.periodRows} />
+            {summary.countTables.map((table) => (
+              <CountCard key={table.title} {...table} />
+            ))}
+            {summary.notes.length > 0 && <Heading className="pt-2">{SUMMARY_LABELS.notes}</Heading>}
+          </View>
+        }
+        data={summary.notes}
+        renderItem={({ item }) => <NoteCard note={item} />}
+        ListFooterComponent={<Footnote>{SUMMARY_NOTICE}</Footnote>}
+      />
+      <ScreenFooter>
+        <ShareSummaryButton summary={summary} today={today} />
+      </ScreenFooter>
+    </>
   );
 }

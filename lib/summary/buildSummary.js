@@ -1,102 +1,91 @@
 import { DISCOMFORT_LABELS, FLOW_LABELS } from '@/constants/dayLog';
-import { EDUCATION_NOTICE } from '@/constants/notices';
 import { addDaysToDate } from '@/lib/dates';
-import { formatCount, formatIsoString, formatShortDate } from '@/lib/format';
-import { getMean } from '@/lib/statistics';
+import { formatCount, formatIsoString } from '@/lib/format';
+import { buildHighlights } from '@/lib/summary/buildHighlights';
 import { buildCycleHistory } from '@/lib/tracker/history';
-import { formatPeriodDates, formatPeriodLength } from '@/lib/tracker/labels';
-import { getPeriodDateRange } from '@/lib/tracker/periods';
+import { formatPeriodLength } from '@/lib/tracker/labels';
+import { getDayNumber, getPeriodDateRange } from '@/lib/tracker/periods';
 
 const SUMMARY_DAY_COUNT = 365;
-const MISSING_VALUE = '–';
 
 export function getSummaryRange(today) {
   return { startDate: addDaysToDate(today, 1 - SUMMARY_DAY_COUNT), endDate: today };
 }
 
-function formatDays(dayCount) {
-  return dayCount === null ? MISSING_VALUE : formatCount(dayCount, 'day');
+// A PDF can be read in any later year, so its dates never omit the year.
+function formatDate(date) {
+  return formatIsoString(date, 'd MMM yyyy');
 }
 
-function buildStatisticRow(label, getStatistic, samples) {
-  return [
-    label,
-    ...samples.map((values) => formatDays(values.length > 0 ? getStatistic(values) : null)),
-  ];
+function formatDates({ startDate, endDate }) {
+  return endDate
+    ? `${formatDate(startDate)} – ${formatDate(endDate)}`
+    : `From ${formatDate(startDate)}`;
 }
 
-// Unlike the estimate, these include every cycle: the outliers are what a clinician looks for.
-function buildStatisticsTable(entries) {
-  const samples = [
-    entries.filter(({ period }) => period.endDate).map((entry) => entry.periodDayCount),
-    entries.map((entry) => entry.cycleLengthDays).filter((dayCount) => dayCount !== null),
-  ];
-  const rows = [
-    buildStatisticRow('Shortest', (values) => Math.min(...values), samples),
-    buildStatisticRow('Longest', (values) => Math.max(...values), samples),
-    buildStatisticRow('Average', (values) => Math.round(getMean(values)), samples),
-  ];
-  return {
-    title: 'At a glance',
-    columns: ['Length', 'Period', 'Cycle'],
-    rows: entries.length > 0 ? rows : [],
-  };
-}
+function buildPeriodRows(entries, today) {
+  const cycleDayCounts = entries.map(
+    (entry) => entry.cycleLengthDays ?? getDayNumber(entry.period, today),
+  );
+  const maxDayCount = Math.max(...cycleDayCounts, ...entries.map((entry) => entry.periodDayCount));
 
-function buildPeriodTable(entries, today) {
-  const rows = entries.map((entry) => [
-    formatPeriodDates(entry.period, today),
-    formatPeriodLength(entry),
-    formatDays(entry.cycleLengthDays),
-  ]);
-  return { title: 'Periods', columns: ['Dates', 'Period', 'Cycle'], rows };
+  return entries.map((entry, index) => ({
+    dates: formatDates(entry.period),
+    periodLength: formatPeriodLength(entry),
+    cycleLength:
+      entry.cycleLengthDays === null
+        ? `Day ${cycleDayCounts[index]} so far`
+        : formatCount(entry.cycleLengthDays, 'day'),
+    periodRatio: entry.periodDayCount / maxDayCount,
+    cycleRatio: cycleDayCounts[index] / maxDayCount,
+  }));
 }
 
 function buildCountTable(title, labels, values) {
-  const rows = Object.entries(labels)
-    .filter(([key]) => values.includes(key))
-    .map(([key, label]) => [label, formatDays(values.filter((value) => value === key).length)]);
+  const counts = Object.entries(labels)
+    .map(([key, label]) => ({ label, count: values.filter((value) => value === key).length }))
+    .filter(({ count }) => count > 0);
+  const maxCount = Math.max(...counts.map(({ count }) => count));
+  const rows = counts.map(({ label, count }) => ({
+    label,
+    value: formatCount(count, 'day'),
+    ratio: count / maxCount,
+  }));
   return { title, rows };
 }
 
-/**
- * Returns the text that both the screen and the PDF show. `dayLogs` must be those of
- * `getSummaryRange(today)`. A table is `{ title, columns?, rows }` and a list is `{ title, items }`.
- */
-export function buildSummary({ periods, dayLogs, questions, includesNotes, today }) {
-  const { startDate, endDate } = getSummaryRange(today);
-  const entries = buildCycleHistory(periods, today).filter(
-    ({ period }) => getPeriodDateRange(period, periods, today).endDate >= startDate,
-  );
-  const noteLogs = includesNotes ? dayLogs.filter((dayLog) => dayLog.note !== '') : [];
+function buildCountTables(dayLogs) {
+  // 'none' is the form's default, so it does not show that the user recorded a flow.
+  const flows = dayLogs.map((dayLog) => dayLog.flow).filter((flow) => flow !== 'none');
+  const discomforts = dayLogs.flatMap((dayLog) => dayLog.discomforts);
+  return [
+    buildCountTable('Days by flow', FLOW_LABELS, flows),
+    buildCountTable('Days by discomfort', DISCOMFORT_LABELS, discomforts),
+  ].filter((table) => table.rows.length > 0);
+}
 
-  const tables = [
-    buildStatisticsTable(entries),
-    buildPeriodTable(entries, today),
-    buildCountTable(
-      'Days by flow',
-      FLOW_LABELS,
-      dayLogs.map((dayLog) => dayLog.flow),
-    ),
-    buildCountTable(
-      'Days by discomfort',
-      DISCOMFORT_LABELS,
-      dayLogs.flatMap((dayLog) => dayLog.discomforts),
-    ),
-  ];
-  const lists = [
-    { title: 'Questions to ask', items: questions.map((question) => question.text) },
-    {
-      title: 'Notes',
-      items: noteLogs.map(({ date, note }) => `${formatShortDate(date, today)}: ${note}`),
-    },
-  ];
+function buildNotes(dayLogs) {
+  return dayLogs
+    .filter((dayLog) => dayLog.note !== '')
+    .map(({ id, date, note }) => ({ id, date: formatDate(date), text: note }));
+}
+
+/**
+ * Returns the formatted values that both the screen and the PDF show. `dayLogs` must be those of
+ * `getSummaryRange(today)`. Each ratio is the length of a bar, from 0 to 1.
+ */
+export function buildSummary({ periods, dayLogs, questions, options, today }) {
+  const range = getSummaryRange(today);
+  const entries = buildCycleHistory(periods, today).filter(
+    ({ period }) => getPeriodDateRange(period, periods, today).endDate >= range.startDate,
+  );
 
   return {
-    title: 'Period summary',
-    subtitle: [startDate, endDate].map((date) => formatIsoString(date, 'd MMMM yyyy')).join(' to '),
-    tables: tables.filter((table) => table.rows.length > 0),
-    lists: lists.filter((list) => list.items.length > 0),
-    notice: `Logged by the person who uses this app. Some days may be missing. ${EDUCATION_NOTICE}`,
+    dates: formatDates(range),
+    highlights: buildHighlights(entries, today),
+    periodRows: buildPeriodRows(entries, today),
+    countTables: buildCountTables(dayLogs),
+    questions: options.includesQuestions ? questions : [],
+    notes: options.includesNotes ? buildNotes(dayLogs) : [],
   };
 }

@@ -1,65 +1,99 @@
-import { THEME_COLORS } from '@/constants/theme';
-
-const COLORS = THEME_COLORS.light;
-
-const STYLES = `
-  @page { size: A4; margin: 14mm; }
-  body { margin: 0; font: 10pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${COLORS.foreground}; }
-  header { padding-bottom: 6pt; border-bottom: 2pt solid ${COLORS.purple}; }
-  h1 { margin: 0; font-size: 19pt; }
-  h2 { margin: 11pt 0 2pt; font-size: 11pt; color: ${COLORS.purple}; break-after: avoid; }
-  .tables { display: flex; flex-wrap: wrap; justify-content: space-between; }
-  .full-width { width: 100%; }
-  .half-width { width: 47%; }
-  table { width: 100%; table-layout: fixed; border-collapse: collapse; }
-  th, td { padding: 2pt 0; text-align: left; border-bottom: 0.5pt solid ${COLORS.border}; }
-  ul { margin: 0; padding-left: 14pt; }
-  li { margin-bottom: 2pt; white-space: pre-wrap; overflow-wrap: anywhere; break-inside: avoid; }
-  th, footer { font-size: 9pt; color: ${COLORS['muted-foreground']}; }
-  footer { margin-top: 12pt; }
-`;
+import { SUMMARY_LABELS, SUMMARY_NOTICE } from '@/constants/summary';
+import { SUMMARY_STYLESHEET } from '@/lib/summary/summaryStylesheet';
 
 function escapeHtml(text) {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function renderTextElement(tagName, text) {
-  return `<${tagName}>${escapeHtml(text)}</${tagName}>`;
+/** Returns one element for each of `texts`. All variable text must pass through here to be escaped. */
+function renderText(tagName, ...texts) {
+  return texts.map((text) => `<${tagName}>${escapeHtml(text)}</${tagName}>`).join('');
 }
 
-function renderRow(cellTagName, cells) {
-  return `<tr>${cells.map((cell) => renderTextElement(cellTagName, cell)).join('')}</tr>`;
+function renderBar(className, ratio) {
+  return `<div class="bar ${className}" style="width: ${ratio * 100}%"></div>`;
 }
 
-function renderTable({ title, columns, rows }) {
-  return `<section class="${columns ? 'full-width' : 'half-width'}">
-    ${renderTextElement('h2', title)}
-    <table>
-      ${columns ? renderRow('th', columns) : ''}
-      ${rows.map((row) => renderRow('td', row)).join('')}
-    </table>
-  </section>`;
+// The app stores no real name or date of birth, so a clinic that files the page writes them in.
+function renderHeader(dates) {
+  return `<header class="columns">
+    <div>${renderText('h1', SUMMARY_LABELS.title)}${renderText('p', dates)}</div>
+    <div><p class="blank-field">Name</p><p class="blank-field">Date of birth</p></div>
+  </header>`;
 }
 
-function renderList({ title, items }) {
-  const itemsHtml = items.map((item) => renderTextElement('li', item)).join('');
-  return `${renderTextElement('h2', title)}<ul>${itemsHtml}</ul>`;
+function renderHighlight({ label, value, detail }) {
+  return `<div class="highlight">
+    ${renderText('p', label)}${renderText('strong', value)}${renderText('p', detail)}
+  </div>`;
+}
+
+function renderPeriodRow({ dates, periodLength, cycleLength, periodRatio, cycleRatio }) {
+  const barsHtml = renderBar('secondary', cycleRatio) + renderBar('primary', periodRatio);
+  return `<tr>
+    ${renderText('td', dates, periodLength, cycleLength)}
+    <td><div class="bars">${barsHtml}</div></td>
+  </tr>`;
+}
+
+function renderPeriodTable(rows) {
+  if (rows.length === 0) {
+    return renderText('p', SUMMARY_LABELS.noPeriods);
+  }
+  return `<table>
+    <thead><tr>${renderText('th', 'Dates', 'Period', 'Cycle', 'Period within its cycle')}</tr></thead>
+    <tbody>${rows.map(renderPeriodRow).join('')}</tbody>
+  </table>`;
+}
+
+function renderCountRow({ label, value, ratio }) {
+  return `<tr>
+    ${renderText('td', label, value)}
+    <td><div class="bars">${renderBar('primary', ratio)}</div></td>
+  </tr>`;
+}
+
+function renderCountTable({ title, rows }) {
+  return `<section>${renderText('h2', title)}<table>${rows.map(renderCountRow).join('')}</table></section>`;
+}
+
+function renderQuestions(questions) {
+  const itemsHtml = questions.map(({ text }) => renderText('li', text)).join('');
+  return `${renderText('h2', SUMMARY_LABELS.questions)}<ul>${itemsHtml}</ul>`;
+}
+
+function renderNotes(notes) {
+  const rowsHtml = notes
+    .map(({ date, text }) => `<tr>${renderText('td', date, text)}</tr>`)
+    .join('');
+  return `${renderText('h2', SUMMARY_LABELS.notes)}<table class="notes">${rowsHtml}</table>`;
 }
 
 /** Returns a self-contained A4 document for the result of `buildSummary`. */
-export function renderSummaryHtml({ title, subtitle, tables, lists, notice }) {
+export function renderSummaryHtml({
+  dates,
+  highlights,
+  periodRows,
+  countTables,
+  questions,
+  notes,
+}) {
   return `<!DOCTYPE html>
 <html lang="en-GB">
   <head>
     <meta charset="utf-8">
-    ${renderTextElement('title', title)}
-    <style>${STYLES}</style>
+    ${renderText('title', SUMMARY_LABELS.title)}
+    <style>${SUMMARY_STYLESHEET}</style>
   </head>
   <body>
-    <header>${renderTextElement('h1', title)}${renderTextElement('div', subtitle)}</header>
-    <div class="tables">${tables.map(renderTable).join('')}</div>
-    ${lists.map(renderList).join('')}
-    ${renderTextElement('footer', notice)}
+    ${renderHeader(dates)}
+    <div class="columns highlights">${highlights.map(renderHighlight).join('')}</div>
+    ${questions.length > 0 ? renderQuestions(questions) : ''}
+    ${renderText('h2', SUMMARY_LABELS.periods)}
+    ${renderPeriodTable(periodRows)}
+    <div class="columns">${countTables.map(renderCountTable).join('')}</div>
+    ${notes.length > 0 ? renderNotes(notes) : ''}
+    ${renderText('footer', SUMMARY_NOTICE)}
   </body>
 </html>`;
 }

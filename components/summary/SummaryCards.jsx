@@ -1,0 +1,91 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { DividedList } from '@/components/ui/DividedList';
+import { Text } from '@/components/ui/Text';
+import { TitledCard } from '@/components/ui/TitledCard';
+import { SUMMARY_LABELS } from '@/constants/summary';
+
+function Bar({ ratio, trackRatio = 1 }) {
+  return (
+    <View className="h-2">
+      <View
+        className="absolute h-2 rounded-full bg-border"
+        style={{ width: `${trackRatio * 100}%` }}
+      />
+      <View
+        className="absolute h-2 min-w-2 rounded-full bg-purple"
+        style={{ width: `${ratio * 100}%` }}
+      />
+    </View>
+  );
+}
+
+function PeriodRow({ dates, periodLength, cycleLength, periodRatio, cycleRatio }) {
+  return (
+    <View accessible className="gap-1.5 px-4 py-2.5">
+      <Text weight="semibold">{dates}</Text>
+      <Bar ratio={periodRatio} trackRatio={cycleRatio} />
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="caption">Period: {periodLength}</Text>
+        <Text variant="caption">Cycle: {cycleLength}</Text>
+      </View>
+    </View>
+  );
+}
+
+export function PeriodsCard({ rows }) {
+  return (
+    <TitledCard title={SUMMARY_LABELS.periods}>
+      {rows.length === 0 && <Text className="p-4">{SUMMARY_LABELS.noPeriods}</Text>}
+      <DividedList>
+        {rows.map((row) => (
+          <PeriodRow key={row.dates} {...row} />
+        ))}
+      </DividedList>
+    </TitledCard>
+  );
+}
+
+export function CountCard({ title, rows }) {
+  return (
+    <TitledCard title={title}>
+      <View className="gap-3 px-4 pb-4 pt-3">
+        {rows.map(({ label, value, ratio }) => (
+          <View key={label} accessible className="gap-1">
+            <View className="flex-row justify-between gap-3">
+              <Text className="shrink">{label}</Text>
+              <Text weight="semibold">{value}</Text>
+            </View>
+            <Bar ratio={ratio} />
+          </View>
+        ))}
+      </View>
+    </TitledCard>
+  );
+}
+
+export function QuestionsCard({ questions }) {
+  return (
+    <TitledCard title={SUMMARY_LABELS.questions}>
+      <DividedList>
+        {questions.map(({ id, text }) => (
+          <Text key={id} className="px-4 py-2.5">
+            {text}
+          </Text>
+        ))}
+      </DividedList>
+    </TitledCard>
+  );
+}
+
+export function NoteCard({ note }) {
+  return (
+    <Card accessible className="py-2.5">
+      <Text variant="caption" color="muted-foreground">
+        {note.date}
+      </Text>
+      <Text>{note.text}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { Scene } from '@/components/illustrations/scenes/Scene';
+import { DividedList } from '@/components/ui/DividedList';
+import { GradientCard } from '@/components/ui/GradientCard';
+import { Heading } from '@/components/ui/Heading';
+import { Text } from '@/components/ui/Text';
+import { SUMMARY_LABELS } from '@/constants/summary';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+
+function HighlightRow({ label, value, detail }) {
+  return (
+    <View accessible className="px-3.5 py-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text weight="semibold">{label}</Text>
+        <Text variant="heading" color="purple">
+          {value}
+        </Text>
+      </View>
+      {detail ? (
+        <Text variant="caption" color="muted-foreground">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function SummaryHeader({ dates, highlights }) {
+  const isCompactLayout = useIsCompactLayout();
+  return (
+    <GradientCard hues={['purple', 'blue']} className="gap-2.5 p-2.5">
+      <View className="flex-row items-center">
+        <View className="flex-1 py-1.5 pl-3.5">
+          <Heading variant="heading">{SUMMARY_LABELS.title}</Heading>
+          <Text variant="caption" color="muted-foreground">
+            {dates}
+          </Text>
+        </View>
+        {!isCompactLayout && <Scene name="calendar" height={72} />}
+      </View>
+      {highlights.length > 0 && (
+        <View className="rounded-xl bg-background">
+          <DividedList>
+            {highlights.map((highlight) => (
+              <HighlightRow key={highlight.label} {...highlight} />
+            ))}
+          </DividedList>
+        </View>
+      )}
+    </GradientCard>
+  );
+}

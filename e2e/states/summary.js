@@ -1,0 +1,19 @@
+import { pressButton, pressControl } from '@/e2e/actions';
+
+function openOptions(page) {
+  return pressButton(page, /^Choose what to show/);
+}
+
+export const STATES = [
+  { name: 'summary-empty', sample: 'empty' },
+  { name: 'summary-options', prepareState: openOptions },
+  {
+    name: 'summary-notes',
+    async prepareState(page) {
+      await openOptions(page);
+      await pressControl(page, 'switch', /^My notes/);
+      await pressButton(page, 'Close');
+      await page.getByRole('heading', { name: 'Notes' }).scrollIntoViewIfNeeded();
+    },
+  },
+].map((state) => ({ path: '/summary', ...state }));
