@@ -1,11 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 
-import { ArchiveBanner } from '@/components/data/ArchiveBanner';
 import { ExportButton } from '@/components/data/ExportButton';
 import { ExportContentsCard } from '@/components/data/ExportContentsCard';
 import { Screen } from '@/components/navigation/Screen';
 import { Callout } from '@/components/ui/Callout';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SceneCard } from '@/components/ui/SceneCard';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useRecordCounts } from '@/hooks/data/useExport';
@@ -15,7 +15,9 @@ export default function ExportRoute() {
   return (
     <Screen title="Export">
       <ScrollBody>
-        <ArchiveBanner
+        <SceneCard
+          scene="archive"
+          hue="teal"
           title="Keep a copy of your things"
           message="A new or reset phone starts empty. This file is how you bring everything with you."
         />

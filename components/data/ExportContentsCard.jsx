@@ -5,11 +5,9 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Timer from 'lucide-react-native/icons/timer';
-import { View } from 'react-native';
 
 import { DividedList } from '@/components/ui/DividedList';
-import { IconTile } from '@/components/ui/IconTile';
-import { RowLabel } from '@/components/ui/RowLabel';
+import { IconRow } from '@/components/ui/IconRow';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { formatCount } from '@/lib/format';
 
@@ -54,28 +52,19 @@ function formatRecordCounts(nounsByTable, recordCounts) {
   return phrases.length > 0 ? phrases.join(' · ') : 'Nothing saved';
 }
 
-function ContentsRow({ title, subtitle, icon, hue }) {
-  return (
-    <View accessible className="flex-row items-center gap-3 px-4 py-2">
-      <IconTile icon={icon} hue={hue} />
-      <RowLabel title={title} subtitle={subtitle} />
-    </View>
-  );
-}
-
 /** `recordCounts` is keyed by table name. */
 export function ExportContentsCard({ recordCounts }) {
   return (
     <TitledCard title="What’s in the file">
       <DividedList>
         {FEATURES.map(({ nounsByTable, ...feature }) => (
-          <ContentsRow
+          <IconRow
             key={feature.title}
             {...feature}
             subtitle={formatRecordCounts(nounsByTable, recordCounts)}
           />
         ))}
-        <ContentsRow
+        <IconRow
           title="Character and settings"
           subtitle="Your nickname too, but never your PIN"
           icon={Shirt}

@@ -1,10 +1,10 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
-import { IconTile } from '@/components/ui/IconTile';
-import { RowLabel } from '@/components/ui/RowLabel';
+import { DividedList } from '@/components/ui/DividedList';
+import { IconRow } from '@/components/ui/IconRow';
 import { TitledCard } from '@/components/ui/TitledCard';
 
 const LOCK_FEATURES = [
@@ -34,14 +34,11 @@ const LOCK_FEATURES = [
 export function LockExplainer() {
   return (
     <TitledCard title="How it works">
-      <View className="gap-4 p-4">
-        {LOCK_FEATURES.map(({ icon, hue, title, subtitle }) => (
-          <View key={title} className="flex-row gap-3">
-            <IconTile icon={icon} hue={hue} />
-            <RowLabel title={title} subtitle={subtitle} />
-          </View>
+      <DividedList>
+        {LOCK_FEATURES.map((feature) => (
+          <IconRow key={feature.title} {...feature} />
         ))}
-      </View>
+      </DividedList>
     </TitledCard>
   );
 }

@@ -18,7 +18,8 @@ function OptionTile({ option, isSelected, onPress }) {
       onPress={onPress}
       className={mergeClassNames(
         'grow items-center justify-center gap-1 rounded-xl py-2.5',
-        isCompactLayout ? 'px-1.5' : 'basis-0',
+        // Two tiles fit in each row of a compact layout.
+        isCompactLayout ? 'basis-2/5' : 'basis-0',
         isSelected ? 'bg-primary' : 'bg-background',
       )}
     >
