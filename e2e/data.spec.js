@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 
 import { getControl, openApp, pressButton, pressControl } from '@/e2e/actions';
-import { chooseRestoreFile, enterDeleteConfirmation } from '@/e2e/dataActions';
+import { chooseRestoreFile, enterDeleteConfirmation } from '@/e2e/actions/data';
 import { expect, test } from '@/e2e/fixtures';
 
 const ONBOARDING_TITLE = 'A quiet place for growing up';

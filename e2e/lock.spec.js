@@ -1,6 +1,6 @@
 import { getControl, openApp, pressButton, pressControl } from '@/e2e/actions';
+import { enterPin, setPin } from '@/e2e/actions/lock';
 import { expect, test } from '@/e2e/fixtures';
-import { enterPin, setPin } from '@/e2e/lockActions';
 
 // react-native-web derives AppState from the document's visibility.
 async function backgroundAndResumeApp(page) {

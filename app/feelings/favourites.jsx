@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListBody } from '@/components/ui/ListBody';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useFavouriteIds } from '@/hooks/feelings/useFavouriteAffirmations';
-import { listAffirmationsByIds } from '@/lib/affirmations';
+import { listAffirmationsByIds } from '@/lib/feelings/affirmations';
 
 function EmptyFavourites() {
   return (

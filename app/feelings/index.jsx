@@ -16,8 +16,8 @@ import { VISIBILITY_NOTICE } from '@/constants/notices';
 import { useRecentDailyMoods } from '@/hooks/feelings/useCheckIns';
 import { useFavouriteIds } from '@/hooks/feelings/useFavouriteAffirmations';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { listAffirmationsFromDate } from '@/lib/affirmations';
-import { hasPersistentLowMood } from '@/lib/moods';
+import { listAffirmationsFromDate } from '@/lib/feelings/affirmations';
+import { hasPersistentLowMood } from '@/lib/feelings/moods';
 
 export default function FeelingsRoute() {
   const today = useCurrentDate();

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { EMOTION_TAG_LABELS, MOOD_LABELS, MOOD_TAG_LABELS } from '@/constants/feelings';
 import { useDeleteCheckIn } from '@/hooks/feelings/useCheckIns';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
+import { filterKnownTags } from '@/lib/feelings/moods';
 import { formatIsoString } from '@/lib/format';
-import { filterKnownTags } from '@/lib/moods';
 
 function TagList({ tags }) {
   return (

@@ -6,8 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { MAX_MOOD } from '@/constants/feelings';
 import { MAX_CONSTRAINED_FONT_SCALE, SCREEN_PADDING } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
+import { formatDailyMood } from '@/lib/feelings/moods';
 import { formatIsoString } from '@/lib/format';
-import { formatDailyMood } from '@/lib/moods';
 
 const CHART_MARGIN = 13;
 const MAX_BAR_HEIGHT = 90;

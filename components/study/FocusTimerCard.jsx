@@ -13,7 +13,7 @@ import { DEFAULT_FOCUS_PRESET, TIMER_KINDS } from '@/constants/study';
 import { useRemainingSeconds, useTimerStatus } from '@/hooks/study/useCountdown';
 import { useFocusMinutes } from '@/hooks/study/useFocusTimer';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { getNextPreset } from '@/lib/focusTimer';
+import { getNextPreset } from '@/lib/study/focusTimer';
 
 function TimerHeader({ hue }) {
   const { data: focusMinutes } = useFocusMinutes(useCurrentDate());

@@ -6,8 +6,8 @@ import { TIMER_KINDS } from '@/constants/study';
 import { useRemainingSeconds, useTimerStatus } from '@/hooks/study/useCountdown';
 import { useFocusTimer } from '@/hooks/study/useFocusTimer';
 import { useOpenTaskCounts } from '@/hooks/study/useTasks';
-import { roundUpToMinutes } from '@/lib/focusTimer';
 import { formatCount } from '@/lib/format';
+import { roundUpToMinutes } from '@/lib/study/focusTimer';
 
 function useStudySubtitle() {
   const { data: timer } = useFocusTimer();

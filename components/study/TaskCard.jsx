@@ -6,7 +6,7 @@ import { useDeleteTask, useSetTaskDone } from '@/hooks/study/useTasks';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
 import { useHapticPulse } from '@/hooks/useHapticPulse';
-import { formatTaskDetails } from '@/lib/planner';
+import { formatTaskDetails } from '@/lib/study/planner';
 
 export function TaskCard({ task, today }) {
   const { id, title, done } = task;

@@ -10,7 +10,7 @@ import { UpcomingTasksCard } from '@/components/study/UpcomingTasksCard';
 import { CalloutHeading } from '@/components/ui/Callout';
 import { ListBody } from '@/components/ui/ListBody';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { groupTasks } from '@/lib/planner';
+import { groupTasks } from '@/lib/study/planner';
 
 const GROUP_HEADINGS = {
   overdue: { title: 'Overdue', hue: 'orange', icon: CalendarClock },

@@ -10,8 +10,8 @@ import { TIMER_KINDS } from '@/constants/study';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { formatCountdown, roundUpToMinutes } from '@/lib/focusTimer';
 import { formatCount } from '@/lib/format';
+import { formatCountdown, roundUpToMinutes } from '@/lib/study/focusTimer';
 
 const REGULAR_DIAMETER = 248;
 const COMPACT_DIAMETER = 184;

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTimeOfDay } from '@/hooks/useTimeOfDay';
-import { getAffirmationForDate } from '@/lib/affirmations';
+import { getAffirmationForDate } from '@/lib/feelings/affirmations';
 import { formatFullDate } from '@/lib/format';
 
 const GREETINGS = {

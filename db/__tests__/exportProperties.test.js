@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { exportText, openSeededDatabase, restoreBlob } from '@/db/__tests__/exportOperations';
 import { updateCharacter } from '@/db/repositories/character';
 import { updateSettings } from '@/db/repositories/settings';
 import { resetAllRecords } from '@/db/repositories/userData';
@@ -16,8 +17,7 @@ import {
   seedRecordsArbitrary,
   settingsArbitrary,
 } from '@/test/builders/userDataArbitraries';
-import { dumpTables } from '@/test/databaseContents';
-import { exportText, openSeededDatabase, restoreBlob } from '@/test/exportOperations';
+import { dumpTables } from '@/test/database';
 import { createFakeBlob } from '@/test/fakes/createFakeFiles';
 
 const SEED = 20260318;

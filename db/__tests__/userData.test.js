@@ -1,3 +1,4 @@
+import { exportText, openSeededDatabase, restoreBlob } from '@/db/__tests__/exportOperations';
 import { deleteDayLog } from '@/db/repositories/dayLogs';
 import { addQuestion } from '@/db/repositories/questions';
 import { getSettings, updateSettings } from '@/db/repositories/settings';
@@ -9,8 +10,7 @@ import {
   buildRecord,
   buildSeedRecords,
 } from '@/test/builders/userData';
-import { dumpTables, isTextInDatabaseFile, listTableNames } from '@/test/databaseContents';
-import { exportText, openSeededDatabase, restoreBlob } from '@/test/exportOperations';
+import { dumpTables, isTextInDatabaseFile, listTableNames } from '@/test/database';
 import { createFakeBlob } from '@/test/fakes/createFakeFiles';
 import { SimulatedError } from '@/test/SimulatedError';
 

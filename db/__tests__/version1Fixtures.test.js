@@ -3,9 +3,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { openSeededDatabase, restoreBlob } from '@/db/__tests__/exportOperations';
 import { openDatabase } from '@/db/openDatabase';
 import { listAllRecords } from '@/db/repositories/userData';
-import { openSeededDatabase, restoreBlob } from '@/test/exportOperations';
 import { createFakeBlob } from '@/test/fakes/createFakeFiles';
 import { createFakeSqlite } from '@/test/fakes/createFakeSqlite';
 

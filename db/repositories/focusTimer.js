@@ -6,7 +6,7 @@ import {
   pauseTimer,
   reconcileTimer,
   resumeTimer,
-} from '@/lib/focusTimer';
+} from '@/lib/study/focusTimer';
 
 /** Returns `null` while the timer is idle. */
 export function getFocusTimer(sql) {

@@ -5,8 +5,8 @@ import {
   clampLockoutDeadline,
   getLockoutSeconds,
   INITIAL_PIN_ATTEMPTS,
-} from '@/lib/lockout';
-import { createPinCredential, matchesPinCredential } from '@/lib/pinCredential';
+} from '@/lib/lock/lockout';
+import { createPinCredential, matchesPinCredential } from '@/lib/lock/pinCredential';
 
 // The salt and the hash are one value, so that a crash cannot separate them.
 const PIN_CREDENTIAL_KEY = 'pinCredential';

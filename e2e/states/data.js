@@ -1,5 +1,5 @@
 import { pressButton } from '@/e2e/actions';
-import { chooseRestoreFile, enterDeleteConfirmation } from '@/e2e/dataActions';
+import { chooseRestoreFile, enterDeleteConfirmation } from '@/e2e/actions/data';
 import { buildExportContent, buildRecord } from '@/test/builders/userData';
 
 function buildExportFile(overrides) {

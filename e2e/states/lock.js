@@ -1,5 +1,5 @@
 import { pressButton, pressControl } from '@/e2e/actions';
-import { enterPin, setPin } from '@/e2e/lockActions';
+import { enterPin, setPin } from '@/e2e/actions/lock';
 
 const PIN = '2580';
 const WRONG_PIN = '1111';

@@ -2,7 +2,7 @@ import * as repository from '@/db/repositories/moodCheckIns';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { computeDailyMoods, getRecentRange } from '@/lib/moods';
+import { calculateDailyMoods, getRecentRange } from '@/lib/feelings/moods';
 
 const CHECK_INS_KEY = ['moodCheckIns'];
 
@@ -10,11 +10,11 @@ export function useCheckIns() {
   return usePagedQuery([...CHECK_INS_KEY, 'list'], repository.listCheckIns);
 }
 
-/** The query's data is the result of `computeDailyMoods` for the range that ends on `today`. */
+/** The query's data is the result of `calculateDailyMoods` for the range that ends on `today`. */
 export function useRecentDailyMoods(today) {
   return useDatabaseQuery([...CHECK_INS_KEY, 'recent', today], async (sql) => {
     const range = getRecentRange(today);
-    return computeDailyMoods(await repository.listMoodsInRange(sql, range), range);
+    return calculateDailyMoods(await repository.listMoodsInRange(sql, range), range);
   });
 }
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { createClockSubscriber } from '@/hooks/createClockSubscriber';
-import { getRemainingSeconds, getTimerStatus, hasStaleDeadline } from '@/lib/focusTimer';
+import { getRemainingSeconds, getTimerStatus, hasStaleDeadline } from '@/lib/study/focusTimer';
 
 // Shorter than a second, so that timeout drift never skips a displayed second.
 const POLL_INTERVAL_MS = 250;

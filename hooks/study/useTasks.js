@@ -5,7 +5,7 @@ import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { countTasksByDate, getUpcomingRange, getWeekRange } from '@/lib/planner';
+import { countTasksByDate, getUpcomingRange, getWeekRange } from '@/lib/study/planner';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 const TASKS_KEY = ['studyTasks'];

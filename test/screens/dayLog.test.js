@@ -2,15 +2,15 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 
 import { enterText, pressButton, pressControl } from '@/test/actions';
-import { buildDayLog, buildPeriod } from '@/test/builders/tracker';
-import { advanceTime } from '@/test/deviceEvents';
-import { renderApp } from '@/test/renderApp';
 import {
   getCalendarDay,
   listMarkedDays,
   pressCalendarDay,
   renderTracker,
-} from '@/test/trackerActions';
+} from '@/test/actions/tracker';
+import { buildDayLog, buildPeriod } from '@/test/builders/tracker';
+import { advanceTime } from '@/test/deviceEvents';
+import { renderApp } from '@/test/renderApp';
 
 async function saveFlow(day, flowLabel) {
   await pressCalendarDay(day);

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { doublePressControl, enterText, pressButton } from '@/test/actions';
-import { renderUnlockedApp } from '@/test/builders/lock';
+import { renderUnlockedApp } from '@/test/actions/lock';
 import { buildRecord, buildSeedRecords } from '@/test/builders/userData';
-import { dumpTables, isTextInDatabaseFile } from '@/test/databaseContents';
+import { dumpTables, isTextInDatabaseFile } from '@/test/database';
 import { advanceTime } from '@/test/deviceEvents';
 import { navigateTo, renderApp, restartApp } from '@/test/renderApp';
 import { SimulatedError } from '@/test/SimulatedError';

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { doublePressControl, enterText, pressButton, pressControl } from '@/test/actions';
-import { backgroundAndResumeApp, enterPin, renderUnlockedApp } from '@/test/builders/lock';
+import { backgroundAndResumeApp, enterPin, renderUnlockedApp } from '@/test/actions/lock';
 import { buildExportBlob, buildRecord, buildSeedRecords } from '@/test/builders/userData';
-import { dumpTables } from '@/test/databaseContents';
+import { dumpTables } from '@/test/database';
 import { setAppState } from '@/test/deviceEvents';
 import { navigateTo, renderApp, restartApp } from '@/test/renderApp';
 import { SimulatedError } from '@/test/SimulatedError';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@/test/actions';
+import { renderFatalErrorScreen } from '@/test/actions/errors';
 import { pressHardwareBack } from '@/test/deviceEvents';
 import { renderApp } from '@/test/renderApp';
-import { renderFatalErrorScreen } from '@/test/renderFatalErrorScreen';
 
 describe('browser history warning', () => {
   it('appears before a support link opens', async () => {

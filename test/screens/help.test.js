@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@/test/actions';
+import { renderFatalErrorScreen } from '@/test/actions/errors';
 import { navigateTo, renderApp, restartApp } from '@/test/renderApp';
-import { renderFatalErrorScreen } from '@/test/renderFatalErrorScreen';
 
 async function renderHelpInRegion(regionCode) {
   const { locale } = await renderApp();

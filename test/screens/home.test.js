@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getAffirmationForDate } from '@/lib/affirmations';
+import { getAffirmationForDate } from '@/lib/feelings/affirmations';
 import { enterText, pressButton, pressControl, selectMenuItem } from '@/test/actions';
 import { buildQuestion } from '@/test/builders/questions';
 import { buildRoutineItems } from '@/test/builders/routines';

@@ -10,7 +10,7 @@ import {
   enterPin,
   renderLockedApp,
   renderUnlockedApp,
-} from '@/test/builders/lock';
+} from '@/test/actions/lock';
 import { advanceTime, pressHardwareBack } from '@/test/deviceEvents';
 import { navigateTo } from '@/test/renderApp';
 import { SimulatedError } from '@/test/SimulatedError';

@@ -9,7 +9,7 @@ import {
   enterWrongPins,
   renderLockedApp,
   renderUnlockedApp,
-} from '@/test/builders/lock';
+} from '@/test/actions/lock';
 import { advanceTime, setAppState, setSystemTime } from '@/test/deviceEvents';
 import { renderApp, restartApp } from '@/test/renderApp';
 import { SimulatedError } from '@/test/SimulatedError';

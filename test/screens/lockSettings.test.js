@@ -7,7 +7,7 @@ import {
   enterPin,
   enterWrongPins,
   renderUnlockedApp,
-} from '@/test/builders/lock';
+} from '@/test/actions/lock';
 import { renderApp, restartApp } from '@/test/renderApp';
 import { SimulatedError } from '@/test/SimulatedError';
 

@@ -2,17 +2,17 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { doublePressControl, pressButton, selectMenuItem } from '@/test/actions';
-import { buildDayLog, buildPeriod, buildPeriods } from '@/test/builders/tracker';
-import { advanceTime } from '@/test/deviceEvents';
-import { renderApp, restartApp } from '@/test/renderApp';
-import { setTimeZone, TIME_ZONES } from '@/test/timeZones';
 import {
   listMarkedDays,
   pressCalendarDay,
   renderTracker,
   selectFormDate,
   submitPeriodForm,
-} from '@/test/trackerActions';
+} from '@/test/actions/tracker';
+import { buildDayLog, buildPeriod, buildPeriods } from '@/test/builders/tracker';
+import { advanceTime } from '@/test/deviceEvents';
+import { renderApp, restartApp } from '@/test/renderApp';
+import { setTimeZone, TIME_ZONES } from '@/test/timeZones';
 
 function selectPeriodDates(sqlite) {
   return sqlite.selectRows('SELECT startDate, endDate FROM periods ORDER BY startDate');

@@ -2,9 +2,9 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { doublePressControl, pressButton } from '@/test/actions';
+import { answerQuestions, finishQuiz, getCurrentQuestion } from '@/test/actions/quiz';
 import { buildQuizAttempt } from '@/test/builders/quiz';
 import { pressHardwareBack } from '@/test/deviceEvents';
-import { answerQuestions, finishQuiz, getCurrentQuestion } from '@/test/quizActions';
 import { renderApp } from '@/test/renderApp';
 
 const SELECT_ATTEMPTS_SQL = 'SELECT guideId, score FROM quizAttempts';

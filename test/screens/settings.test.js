@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@/test/actions';
-import { renderUnlockedApp } from '@/test/builders/lock';
+import { renderUnlockedApp } from '@/test/actions/lock';
 import { buildPeriods } from '@/test/builders/tracker';
 import { navigateTo, renderApp, restartApp } from '@/test/renderApp';
 

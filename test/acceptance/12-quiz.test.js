@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/test/actions';
+import { finishQuiz } from '@/test/actions/quiz';
 import { buildQuizAttempt } from '@/test/builders/quiz';
 import { createFakeAdapters } from '@/test/fakes/createFakeAdapters';
-import { finishQuiz } from '@/test/quizActions';
 import { renderApp, restartApp } from '@/test/renderApp';
 
 async function startMixedQuiz(options) {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton, pressControl } from '@/test/actions';
+import { pressCalendarDay, renderTracker, submitPeriodForm } from '@/test/actions/tracker';
 import { buildPeriod, buildPeriods } from '@/test/builders/tracker';
 import { restartApp } from '@/test/renderApp';
-import { pressCalendarDay, renderTracker, submitPeriodForm } from '@/test/trackerActions';
 
 describe('acceptance check 1: empty tracker', () => {
   it('shows the empty state and no estimate card on a fresh install', async () => {

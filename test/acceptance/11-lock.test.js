@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/test/actions';
-import { enterPin, enterWrongPins, renderLockedApp } from '@/test/builders/lock';
+import { enterPin, enterWrongPins, renderLockedApp } from '@/test/actions/lock';
 import { advanceTime } from '@/test/deviceEvents';
 import { renderApp, restartApp } from '@/test/renderApp';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/test/actions';
+import { listMarkedDays, renderTracker } from '@/test/actions/tracker';
 import { buildPeriod, buildPeriods } from '@/test/builders/tracker';
 import { setAppState, setSystemTime } from '@/test/deviceEvents';
 import { renderApp } from '@/test/renderApp';
-import { listMarkedDays, renderTracker } from '@/test/trackerActions';
 
 const LATE_MESSAGE = 'Your period may be late; timing varies, especially in the first years.';
 const MARCH_PERIODS = [

@@ -8,7 +8,7 @@ import {
   pauseTimer,
   reconcileTimer,
   resumeTimer,
-} from '@/lib/focusTimer';
+} from '@/lib/study/focusTimer';
 
 const FOCUS_PRESET = { kind: 'focus', plannedMinutes: 25 };
 const BREAK_PRESET = { kind: 'break', plannedMinutes: 5 };

@@ -11,15 +11,15 @@ export function getRecentRange(today) {
   return { startDate: addDaysToDate(today, 1 - RECENT_DAY_COUNT), endDate: today };
 }
 
-function computeMeanMood(checkIns) {
+function calculateMeanMood(checkIns) {
   return checkIns.length === 0 ? null : getMean(checkIns.map(({ mood }) => mood));
 }
 
 /** Returns `{ date, meanMood }` for each date of `range`. `meanMood` is `null` with no check-in. */
-export function computeDailyMoods(checkIns, range) {
+export function calculateDailyMoods(checkIns, range) {
   return listDatesInRange(range).map((date) => ({
     date,
-    meanMood: computeMeanMood(checkIns.filter((checkIn) => checkIn.date === date)),
+    meanMood: calculateMeanMood(checkIns.filter((checkIn) => checkIn.date === date)),
   }));
 }
 

@@ -1,10 +1,10 @@
 import {
-  computeDailyMoods,
+  calculateDailyMoods,
   filterKnownTags,
   formatDailyMood,
   getRecentRange,
   hasPersistentLowMood,
-} from '@/lib/moods';
+} from '@/lib/feelings/moods';
 import { setTimeZone } from '@/test/timeZones';
 
 describe('getRecentRange', () => {
@@ -22,14 +22,14 @@ describe('getRecentRange', () => {
   );
 });
 
-describe('computeDailyMoods', () => {
+describe('calculateDailyMoods', () => {
   it('averages the check-ins of one date', () => {
     const checkIns = [
       { date: '2026-03-01', mood: 2 },
       { date: '2026-03-01', mood: 5 },
     ];
 
-    const dailyMoods = computeDailyMoods(checkIns, {
+    const dailyMoods = calculateDailyMoods(checkIns, {
       startDate: '2026-03-01',
       endDate: '2026-03-01',
     });
@@ -40,7 +40,7 @@ describe('computeDailyMoods', () => {
   it('returns a null mean for a date with no check-in', () => {
     const checkIns = [{ date: '2026-03-02', mood: 4 }];
 
-    const dailyMoods = computeDailyMoods(checkIns, {
+    const dailyMoods = calculateDailyMoods(checkIns, {
       startDate: '2026-03-01',
       endDate: '2026-03-02',
     });

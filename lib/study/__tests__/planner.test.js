@@ -1,4 +1,4 @@
-import { formatTaskDetails, getWeekRange, groupTasks } from '@/lib/planner';
+import { formatTaskDetails, getWeekRange, groupTasks } from '@/lib/study/planner';
 import { buildStudyTask } from '@/test/builders/study';
 
 const TODAY = '2026-03-18';

@@ -1,9 +1,9 @@
+import { listDatesInRange } from '@/lib/dates';
 import {
   getAffirmationForDate,
   listAffirmationsByIds,
   listAffirmationsFromDate,
-} from '@/lib/affirmations';
-import { listDatesInRange } from '@/lib/dates';
+} from '@/lib/feelings/affirmations';
 import { setTimeZone, TIME_ZONES } from '@/test/timeZones';
 
 describe('getAffirmationForDate', () => {

@@ -1,4 +1,4 @@
-import { addFailedAttempt, clampLockoutDeadline, getLockoutSeconds } from '@/lib/lockout';
+import { addFailedAttempt, clampLockoutDeadline, getLockoutSeconds } from '@/lib/lock/lockout';
 
 describe('addFailedAttempt', () => {
   it('starts no lockout on the fourth failure', () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '@/test/actions';
 import { buildSeedRecords } from '@/test/builders/userData';
-import { listTableNames } from '@/test/databaseContents';
+import { listTableNames } from '@/test/database';
 import { navigateTo, renderApp } from '@/test/renderApp';
 
 describe('acceptance check 9: export', () => {
