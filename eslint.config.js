@@ -143,11 +143,14 @@ module.exports = defineConfig([
     'Reach the database through a hook, and an adapter through useAdapters.',
   ),
   {
-    files: ['components/ui/{Text,TextInput}.jsx'],
+    files: ['components/ui/{text/Text,inputs/TextInput}.jsx'],
     rules: restrictImports({ paths: RESTRICTED_PATHS }),
   },
   {
-    files: ['hooks/{useAnnouncement,useHardwareBack}.js', 'components/ui/announcements.js'],
+    files: [
+      'hooks/{useAnnouncement,useHardwareBack}.js',
+      'components/ui/feedback/announcements.js',
+    ],
     rules: { 'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES] },
   },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LockGate } from '@/components/lock/LockGate';
 import { RootStack } from '@/components/navigation/RootStack';
 import { FocusTimerMonitor } from '@/components/study/FocusTimerMonitor';
-import { ToastHost } from '@/components/ui/ToastHost';
+import { ToastHost } from '@/components/ui/feedback/ToastHost';
 import { AppThemeProvider } from '@/context/AppThemeProvider';
 import { ConfirmationProvider } from '@/context/ConfirmationProvider';
 import { DatabaseProvider } from '@/context/DatabaseProvider';

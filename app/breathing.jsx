@@ -5,7 +5,7 @@ import { SessionControls } from '@/components/breathing/SessionControls';
 import { SessionSetup } from '@/components/breathing/SessionSetup';
 import { SessionSummary } from '@/components/breathing/SessionSummary';
 import { Screen } from '@/components/navigation/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { useBreathingSession } from '@/hooks/breathing/useBreathingSession';
 import { useThemeColors } from '@/hooks/useThemeColors';
 

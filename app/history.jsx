@@ -1,6 +1,6 @@
 import { Screen } from '@/components/navigation/Screen';
 import { HistoryList } from '@/components/tracker/HistoryList';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
 import { usePeriods } from '@/hooks/tracker/usePeriods';
 
 export default function HistoryRoute() {

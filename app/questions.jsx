@@ -1,6 +1,6 @@
 import { Screen } from '@/components/navigation/Screen';
 import { QuestionList } from '@/components/questions/QuestionList';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
 import { useQuestions, useUnaskedQuestionCount } from '@/hooks/questions/useQuestions';
 
 export default function QuestionsRoute() {

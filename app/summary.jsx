@@ -1,6 +1,6 @@
 import { Screen } from '@/components/navigation/Screen';
 import { SummaryBody } from '@/components/summary/SummaryBody';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
 import { useClinicianQuestions } from '@/hooks/questions/useQuestions';
 import { useDayLogs } from '@/hooks/tracker/useDayLogs';
 import { usePeriods } from '@/hooks/tracker/usePeriods';

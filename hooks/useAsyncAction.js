@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { showErrorToast } from '@/components/ui/toast';
+import { showErrorToast } from '@/components/ui/feedback/toast';
 
 function showSaveErrorToast() {
   showErrorToast('Couldn’t save, try again');

@@ -1,4 +1,4 @@
-import { showErrorToast, showToast } from '@/components/ui/toast';
+import { showErrorToast, showToast } from '@/components/ui/feedback/toast';
 import { useConfirmation } from '@/context/ConfirmationProvider';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 

@@ -1,6 +1,6 @@
 import { TabScreen } from '@/components/navigation/TabScreen';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { EstimateWidget } from '@/components/widgets/EstimateWidget';
 import { GreetingWidget } from '@/components/widgets/GreetingWidget';
 import { MoodWidget } from '@/components/widgets/MoodWidget';

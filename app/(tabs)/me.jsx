@@ -8,9 +8,9 @@ import { TabScreen } from '@/components/navigation/TabScreen';
 import { QuestionsMenuRow } from '@/components/questions/QuestionsMenuRow';
 import { RoutinesMenuRow } from '@/components/routines/RoutinesMenuRow';
 import { StudyMenuRow } from '@/components/study/StudyMenuRow';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { useCharacter } from '@/hooks/character/useCharacter';
 
 export default function MeRoute() {

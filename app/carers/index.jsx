@@ -1,8 +1,8 @@
 import { ArticleGroup } from '@/components/carers/ArticleGroup';
 import { CarersHeader } from '@/components/carers/CarersHeader';
 import { Screen } from '@/components/navigation/Screen';
-import { Footnote } from '@/components/ui/Footnote';
-import { ListBody } from '@/components/ui/ListBody';
+import { ListBody } from '@/components/ui/layout/ListBody';
+import { Footnote } from '@/components/ui/text/Footnote';
 import { CARER_ARTICLE_GROUPS } from '@/constants/carers';
 import { EDUCATION_NOTICE } from '@/constants/notices';
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { StarterCard } from '@/components/carers/StarterCard';
 import { TopicBanner } from '@/components/learn/TopicBanner';
 import { Screen } from '@/components/navigation/Screen';
-import { ChipBar } from '@/components/ui/ChipBar';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ChipBar } from '@/components/ui/inputs/ChipBar';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { STARTER_TOPIC_STYLES } from '@/constants/carers';
 import { listConversationStarters, STARTER_TOPICS } from '@/lib/carers';
 

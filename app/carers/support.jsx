@@ -2,9 +2,9 @@ import { EmergencyBox } from '@/components/help/EmergencyBox';
 import { ServiceList } from '@/components/help/ServiceList';
 import { Screen } from '@/components/navigation/Screen';
 import { CountrySetting } from '@/components/settings/CountrySetting';
-import { Footnote } from '@/components/ui/Footnote';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Section } from '@/components/ui/Section';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { Section } from '@/components/ui/layout/Section';
+import { Footnote } from '@/components/ui/text/Footnote';
 import { useHelpCountry } from '@/hooks/help/useHelpCountry';
 import { INTERNATIONAL_SERVICES, listCarerServices, listChildServices } from '@/lib/support';
 

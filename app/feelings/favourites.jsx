@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 
 import { AffirmationCard } from '@/components/feelings/AffirmationCard';
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ListBody } from '@/components/ui/ListBody';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
+import { ListBody } from '@/components/ui/layout/ListBody';
 import { useFavouriteIds } from '@/hooks/feelings/useFavouriteAffirmations';
 import { listAffirmationsByIds } from '@/lib/feelings/affirmations';
 

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 
 import { CheckInList } from '@/components/feelings/CheckInList';
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { useCheckIns } from '@/hooks/feelings/useCheckIns';
 
 function EmptyCheckInHistory() {

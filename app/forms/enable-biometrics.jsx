@@ -1,6 +1,6 @@
 import { CurrentPinEntry } from '@/components/lock/CurrentPinEntry';
 import { closeLockForm, LockFormScreen } from '@/components/lock/LockFormScreen';
-import { showErrorToast, showToast } from '@/components/ui/toast';
+import { showErrorToast, showToast } from '@/components/ui/feedback/toast';
 import { useEnableBiometrics } from '@/hooks/lock/useLockSettings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 

@@ -1,6 +1,6 @@
 import { CurrentPinEntry } from '@/components/lock/CurrentPinEntry';
 import { closeLockForm, LockFormScreen } from '@/components/lock/LockFormScreen';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/components/ui/feedback/toast';
 import { useRemovePin } from '@/hooks/lock/useLockSettings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 

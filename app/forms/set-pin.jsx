@@ -4,7 +4,7 @@ import { CurrentPinEntry } from '@/components/lock/CurrentPinEntry';
 import { closeLockForm, LockFormScreen } from '@/components/lock/LockFormScreen';
 import { NewPinEntry } from '@/components/lock/NewPinEntry';
 import { ReinstallWarning } from '@/components/lock/ReinstallWarning';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/components/ui/feedback/toast';
 import { useBackgroundListener } from '@/hooks/lock/useBackgroundListener';
 import { useSetPin } from '@/hooks/lock/useLockSettings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

@@ -6,13 +6,13 @@ import { AppIcon } from '@/components/illustrations/AppIcon';
 import { SourceList } from '@/components/learn/SourceList';
 import { Screen } from '@/components/navigation/Screen';
 import { StorageSummary } from '@/components/settings/StorageSummary';
-import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { GradientCard } from '@/components/ui/GradientCard';
-import { Heading } from '@/components/ui/Heading';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Callout } from '@/components/ui/cards/Callout';
+import { GradientCard } from '@/components/ui/cards/GradientCard';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { Section } from '@/components/ui/layout/Section';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import SOURCES from '@/content/sources.json';
 
 function AppVersionCard() {

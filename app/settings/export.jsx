@@ -3,11 +3,11 @@ import Eye from 'lucide-react-native/icons/eye';
 import { ExportButton } from '@/components/data/ExportButton';
 import { ExportContentsCard } from '@/components/data/ExportContentsCard';
 import { Screen } from '@/components/navigation/Screen';
-import { Callout } from '@/components/ui/Callout';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { SceneCard } from '@/components/ui/SceneCard';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Text } from '@/components/ui/Text';
+import { Callout } from '@/components/ui/cards/Callout';
+import { SceneCard } from '@/components/ui/cards/SceneCard';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { Text } from '@/components/ui/text/Text';
 import { useRecordCounts } from '@/hooks/data/useExport';
 
 export default function ExportRoute() {

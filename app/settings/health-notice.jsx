@@ -5,12 +5,12 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
 import { EmergencyBox } from '@/components/help/EmergencyBox';
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { SceneCard } from '@/components/ui/SceneCard';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Callout } from '@/components/ui/cards/Callout';
+import { SceneCard } from '@/components/ui/cards/SceneCard';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { Section } from '@/components/ui/layout/Section';
+import { Text } from '@/components/ui/text/Text';
 import { EDUCATION_NOTICE } from '@/constants/notices';
 
 export default function HealthNoticeRoute() {

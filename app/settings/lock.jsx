@@ -5,11 +5,11 @@ import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import { BiometricsSwitch } from '@/components/lock/BiometricsSwitch';
 import { LockExplainer } from '@/components/lock/LockExplainer';
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SceneCard } from '@/components/ui/SceneCard';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Button } from '@/components/ui/buttons/Button';
+import { SceneCard } from '@/components/ui/cards/SceneCard';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { useBiometricType } from '@/hooks/lock/useBiometricType';
 import { useSettingsStore } from '@/stores/settingsStore';
 

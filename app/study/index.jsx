@@ -5,10 +5,10 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { Screen } from '@/components/navigation/Screen';
 import { FocusTimerCard } from '@/components/study/FocusTimerCard';
 import { PlannerMenuRow } from '@/components/study/PlannerMenuRow';
-import { Footnote } from '@/components/ui/Footnote';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
+import { Footnote } from '@/components/ui/text/Footnote';
 import { useFocusTimer } from '@/hooks/study/useFocusTimer';
 
 export default function StudyRoute() {

@@ -1,11 +1,11 @@
 import { Screen } from '@/components/navigation/Screen';
 import { openTaskForm } from '@/components/study/openTaskForm';
 import { TaskList } from '@/components/study/TaskList';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Button } from '@/components/ui/buttons/Button';
+import { FloatingAddButton } from '@/components/ui/buttons/FloatingAddButton';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { useTasks, useUpcomingTaskCounts } from '@/hooks/study/useTasks';
 
 function EmptyPlanner() {

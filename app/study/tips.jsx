@@ -1,7 +1,7 @@
 import { Screen } from '@/components/navigation/Screen';
 import { TipCard } from '@/components/study/TipCard';
-import { ListBody } from '@/components/ui/ListBody';
-import { SceneCard } from '@/components/ui/SceneCard';
+import { SceneCard } from '@/components/ui/cards/SceneCard';
+import { ListBody } from '@/components/ui/layout/ListBody';
 import STUDY_TIPS from '@/content/studyTips.json';
 
 export default function StudyTipsRoute() {

@@ -5,7 +5,7 @@ import { AnimatedDiscs } from '@/components/breathing/AnimatedDiscs';
 import { PhaseRing } from '@/components/breathing/PhaseRing';
 import { AMBER, TEAL } from '@/components/illustrations/palette';
 import { Sparkle } from '@/components/illustrations/parts/Sparkle';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/text/Text';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { useAppTheme } from '@/context/ThemeContext';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';

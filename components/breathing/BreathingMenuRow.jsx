@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Svg, { Circle } from 'react-native-svg';
 
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useThemeColors } from '@/hooks/useThemeColors';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { SessionMessage } from '@/components/breathing/SessionMessage';
 import { SessionProgress } from '@/components/breathing/SessionProgress';
-import { Button } from '@/components/ui/Button';
-import { Footnote } from '@/components/ui/Footnote';
+import { Button } from '@/components/ui/buttons/Button';
+import { Footnote } from '@/components/ui/text/Footnote';
 import { BREATHING_SAFETY_NOTICE } from '@/constants/breathing';
 import { usePhaseFeedback } from '@/hooks/breathing/usePhaseFeedback';
 import { getCyclePosition } from '@/lib/breathing';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Heading } from '@/components/ui/Heading';
-import { Text } from '@/components/ui/Text';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 /** The text below the circle. It grows, which keeps the controls at the bottom of the screen. */

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/text/Text';
 import { mergeClassNames } from '@/lib/classNames';
 
 export function SessionProgress({ cycleIndex, cycleCount }) {

@@ -2,10 +2,10 @@ import Play from 'lucide-react-native/icons/play';
 
 import { SessionMessage } from '@/components/breathing/SessionMessage';
 import { Field } from '@/components/form/Field';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Footnote } from '@/components/ui/Footnote';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/cards/Card';
+import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
+import { Footnote } from '@/components/ui/text/Footnote';
 import { BREATHING_SAFETY_NOTICE, CYCLE_COUNTS_BY_MINUTES } from '@/constants/breathing';
 
 const DURATION_LABEL = 'How many minutes?';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { SessionMessage } from '@/components/breathing/SessionMessage';
 import { CheckInButtons } from '@/components/feelings/CheckInButtons';
 import { goBack } from '@/components/navigation/goBack';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Heading } from '@/components/ui/Heading';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/cards/Card';
+import { Heading } from '@/components/ui/text/Heading';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export function SessionSummary({ cycleCount, onRestart }) {

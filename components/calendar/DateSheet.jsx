@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Card } from '@/components/ui/cards/Card';
+import { BottomSheet } from '@/components/ui/overlays/BottomSheet';
+import { Text } from '@/components/ui/text/Text';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { mergeClassNames } from '@/lib/classNames';

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 // The package root also loads moment and all of lodash, which add over 500 KB of bytecode.
 import Calendar from 'react-native-calendars/src/calendar';
 
-import { announceMessage } from '@/components/ui/announcements';
-import { Heading } from '@/components/ui/Heading';
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { announceMessage } from '@/components/ui/feedback/announcements';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { addMonthsToMonth } from '@/lib/dates';
 import { formatIsoString } from '@/lib/format';
 import { useSettingsStore } from '@/stores/settingsStore';

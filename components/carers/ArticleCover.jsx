@@ -1,6 +1,6 @@
 import { Scene } from '@/components/illustrations/scenes/Scene';
 import { CoverPanel } from '@/components/learn/CoverPanel';
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
 import { CARER_ARTICLE_COVERS } from '@/constants/carers';
 import { mergeClassNames } from '@/lib/classNames';
 

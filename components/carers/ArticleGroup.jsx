@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { ArticleCover } from '@/components/carers/ArticleCover';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { findCarerArticle } from '@/lib/carers';
 

@@ -3,8 +3,8 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { View } from 'react-native';
 
 import { SupportLinksMenuRow } from '@/components/carers/SupportLinksMenuRow';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { SceneCard } from '@/components/ui/SceneCard';
+import { SceneCard } from '@/components/ui/cards/SceneCard';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 
 export function CarersHeader() {
   return (

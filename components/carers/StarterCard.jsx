@@ -1,10 +1,10 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Card } from '@/components/ui/cards/Card';
+import { IconTile } from '@/components/ui/icons/IconTile';
+import { Text } from '@/components/ui/text/Text';
 import { useCopyText } from '@/hooks/carers/useCopyText';
 
 /** A conversation starter in a speech bubble, beside its copy button. */

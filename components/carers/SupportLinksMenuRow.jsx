@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 
 export function SupportLinksMenuRow() {
   return (

@@ -4,9 +4,9 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { CharacterPreview } from '@/components/character/CharacterPreview';
 import { NicknameField } from '@/components/character/NicknameField';
 import { OptionGrid } from '@/components/character/OptionGrid';
-import { announceMessage } from '@/components/ui/announcements';
-import { ChipBar } from '@/components/ui/ChipBar';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { announceMessage } from '@/components/ui/feedback/announcements';
+import { ChipBar } from '@/components/ui/inputs/ChipBar';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { useAppearanceDraft } from '@/hooks/character/useAppearanceDraft';
 import { createRandomAppearance, describeAppearance, getAttributeLabels } from '@/lib/character';
 

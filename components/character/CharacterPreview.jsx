@@ -2,8 +2,8 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CharacterPortrait } from '@/components/illustrations/character/CharacterPortrait';
-import { GradientCard } from '@/components/ui/GradientCard';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { GradientCard } from '@/components/ui/cards/GradientCard';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { describeAppearance } from '@/lib/character';
 

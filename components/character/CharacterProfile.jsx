@@ -2,8 +2,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
 import { CharacterPortrait } from '@/components/illustrations/character/CharacterPortrait';
-import { Footnote } from '@/components/ui/Footnote';
-import { Heading } from '@/components/ui/Heading';
+import { Footnote } from '@/components/ui/text/Footnote';
+import { Heading } from '@/components/ui/text/Heading';
 
 export function CharacterProfile({ character }) {
   return (

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { LengthCounter } from '@/components/form/LengthCounter';
 import { TextField } from '@/components/form/TextField';
-import { Card } from '@/components/ui/Card';
-import { ErrorMessage } from '@/components/ui/ErrorMessage';
-import { Text } from '@/components/ui/Text';
-import { TextInput } from '@/components/ui/TextInput';
+import { Card } from '@/components/ui/cards/Card';
+import { ErrorMessage } from '@/components/ui/feedback/ErrorMessage';
+import { TextInput } from '@/components/ui/inputs/TextInput';
+import { Text } from '@/components/ui/text/Text';
 import { MAX_NICKNAME_LENGTH } from '@/constants/character';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { mergeClassNames } from '@/lib/classNames';

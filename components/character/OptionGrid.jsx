@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 
 import { CharacterPortrait } from '@/components/illustrations/character/CharacterPortrait';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Text } from '@/components/ui/text/Text';
 import { CARD_GAP, MAX_CONSTRAINED_FONT_SCALE, SCREEN_PADDING } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { getAttributeLabels, listAttributeOptions } from '@/lib/character';

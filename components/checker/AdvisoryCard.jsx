@@ -1,9 +1,9 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 
 import { openCheckerAnswer } from '@/components/checker/openCheckerAnswer';
-import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Callout } from '@/components/ui/cards/Callout';
+import { Text } from '@/components/ui/text/Text';
 
 export function AdvisoryCard({ message, checkerId }) {
   return (

@@ -2,8 +2,8 @@ import Siren from 'lucide-react-native/icons/siren';
 
 import { openCheckerAnswer } from '@/components/checker/openCheckerAnswer';
 import { TOPIC_STYLES } from '@/components/checker/topicStyles';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { Text } from '@/components/ui/Text';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
+import { Text } from '@/components/ui/text/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 const EMERGENCY_STYLE = { icon: Siren, hue: 'orange', className: 'bg-orange-surface' };

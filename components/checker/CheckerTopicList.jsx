@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { CheckerRow } from '@/components/checker/CheckerRow';
 import { TOPIC_STYLES } from '@/components/checker/topicStyles';
 import { TopicBanner } from '@/components/learn/TopicBanner';
-import { ChipBar } from '@/components/ui/ChipBar';
-import { ListBody } from '@/components/ui/ListBody';
+import { ChipBar } from '@/components/ui/inputs/ChipBar';
+import { ListBody } from '@/components/ui/layout/ListBody';
 import { TOPIC_LABELS } from '@/constants/checker';
 import { CHECKER_ITEMS } from '@/content/checker';
 

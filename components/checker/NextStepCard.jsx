@@ -5,9 +5,9 @@ import Siren from 'lucide-react-native/icons/siren';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Text } from '@/components/ui/text/Text';
 
 const NEXT_STEPS = {
   fine: { label: 'No need to worry', icon: CircleCheck, hue: 'green' },

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Inbox from 'lucide-react-native/icons/inbox';
 
-import { announceMessage } from '@/components/ui/announcements';
-import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Callout } from '@/components/ui/cards/Callout';
+import { announceMessage } from '@/components/ui/feedback/announcements';
+import { Text } from '@/components/ui/text/Text';
 import { VISIBILITY_NOTICE } from '@/constants/notices';
 import { DEFAULT_RECIPIENT } from '@/constants/questions';
 import { useAddQuestion } from '@/hooks/questions/useQuestions';

@@ -1,10 +1,10 @@
 import CircleSmall from 'lucide-react-native/icons/circle-small';
 import { View } from 'react-native';
 
-import { DividedList } from '@/components/ui/DividedList';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { Icon } from '@/components/ui/icons/Icon';
+import { DividedList } from '@/components/ui/layout/DividedList';
+import { Text } from '@/components/ui/text/Text';
 
 const TITLES_BY_NEXT_STEP = {
   fine: 'Good to know',

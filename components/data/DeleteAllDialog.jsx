@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Field } from '@/components/form/Field';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
-import { TextInput } from '@/components/ui/TextInput';
+import { Button } from '@/components/ui/buttons/Button';
+import { TextInput } from '@/components/ui/inputs/TextInput';
+import { Dialog } from '@/components/ui/overlays/Dialog';
 import { useDeleteAllData } from '@/hooks/data/useDeleteAllData';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 

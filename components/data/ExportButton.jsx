@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 
-import { Button } from '@/components/ui/Button';
-import { showErrorToast } from '@/components/ui/toast';
+import { Button } from '@/components/ui/buttons/Button';
+import { showErrorToast } from '@/components/ui/feedback/toast';
 import { useShareExport } from '@/hooks/data/useExport';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 

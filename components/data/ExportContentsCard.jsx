@@ -6,9 +6,9 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Timer from 'lucide-react-native/icons/timer';
 
-import { DividedList } from '@/components/ui/DividedList';
-import { IconRow } from '@/components/ui/IconRow';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { DividedList } from '@/components/ui/layout/DividedList';
+import { IconRow } from '@/components/ui/rows/IconRow';
 import { formatCount } from '@/lib/format';
 
 const FEATURES = [

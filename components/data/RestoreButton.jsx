@@ -1,7 +1,7 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 
-import { Button } from '@/components/ui/Button';
-import { showErrorToast, showToast } from '@/components/ui/toast';
+import { Button } from '@/components/ui/buttons/Button';
+import { showErrorToast, showToast } from '@/components/ui/feedback/toast';
 import { useConfirmation } from '@/context/ConfirmationProvider';
 import { useRestoreRecords } from '@/hooks/data/useRestore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

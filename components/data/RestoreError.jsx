@@ -1,6 +1,6 @@
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Text } from '@/components/ui/Text';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { Text } from '@/components/ui/text/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export function RestoreError({ message, pickerButton }) {

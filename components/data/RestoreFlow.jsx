@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { RestoreError } from '@/components/data/RestoreError';
 import { RestoreInstructions } from '@/components/data/RestoreInstructions';
 import { RestorePreview } from '@/components/data/RestorePreview';
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { usePickExportFile } from '@/hooks/data/useRestore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 

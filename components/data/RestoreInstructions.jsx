@@ -4,12 +4,12 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { View } from 'react-native';
 
 import { ScreenFooter } from '@/components/navigation/ScreenFooter';
-import { DividedList } from '@/components/ui/DividedList';
-import { Footnote } from '@/components/ui/Footnote';
-import { IconRow } from '@/components/ui/IconRow';
-import { SceneCard } from '@/components/ui/SceneCard';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { SceneCard } from '@/components/ui/cards/SceneCard';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { DividedList } from '@/components/ui/layout/DividedList';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { IconRow } from '@/components/ui/rows/IconRow';
+import { Footnote } from '@/components/ui/text/Footnote';
 
 const STEPS = [
   {

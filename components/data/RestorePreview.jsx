@@ -4,10 +4,10 @@ import { ExportContentsCard } from '@/components/data/ExportContentsCard';
 import { RestoreButton } from '@/components/data/RestoreButton';
 import { CharacterPortrait } from '@/components/illustrations/character/CharacterPortrait';
 import { ScreenFooter } from '@/components/navigation/ScreenFooter';
-import { GradientCard } from '@/components/ui/GradientCard';
-import { Heading } from '@/components/ui/Heading';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Text } from '@/components/ui/Text';
+import { GradientCard } from '@/components/ui/cards/GradientCard';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { formatIsoString } from '@/lib/format';
 
 function countRecords(recordsByTable) {

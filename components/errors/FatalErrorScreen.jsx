@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { HelpScreen } from '@/components/help/HelpScreen';
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 
 /** Replaces the whole app, so it uses neither the router nor the database. */
 export function FatalErrorScreen({ title, message, onRetry }) {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 
 export function NotFoundScreen() {
   return (

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { FavouriteButton } from '@/components/feelings/FavouriteButton';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Text } from '@/components/ui/text/Text';
 
 const CARD_HUES = ['amber', 'purple', 'teal', 'orange', 'blue', 'green'];
 

@@ -4,10 +4,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { FlatList, View } from 'react-native';
 
 import { AffirmationCard } from '@/components/feelings/AffirmationCard';
-import { announceMessage } from '@/components/ui/announcements';
-import { Button } from '@/components/ui/Button';
-import { Heading } from '@/components/ui/Heading';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/buttons/Button';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { announceMessage } from '@/components/ui/feedback/announcements';
+import { Heading } from '@/components/ui/text/Heading';
 import { useCarousel } from '@/hooks/feelings/useCarousel';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { mergeClassNames } from '@/lib/classNames';

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
 import { MoodIcon } from '@/components/illustrations/MoodIcon';
-import { Badge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { createDeleteItem, OverflowMenu } from '@/components/ui/OverflowMenu';
-import { RowLabel } from '@/components/ui/RowLabel';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Badge } from '@/components/ui/indicators/Badge';
+import { createDeleteItem, OverflowMenu } from '@/components/ui/overlays/OverflowMenu';
+import { RowLabel } from '@/components/ui/rows/RowLabel';
+import { Text } from '@/components/ui/text/Text';
 import { EMOTION_TAG_LABELS, MOOD_LABELS, MOOD_TAG_LABELS } from '@/constants/feelings';
 import { useDeleteCheckIn } from '@/hooks/feelings/useCheckIns';
 import { useDeleteAction } from '@/hooks/useDeleteAction';

@@ -7,10 +7,10 @@ import { MoodField } from '@/components/feelings/MoodField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MultipleChoiceField } from '@/components/form/MultipleChoiceField';
 import { TextField } from '@/components/form/TextField';
-import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { Footnote } from '@/components/ui/Footnote';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Callout } from '@/components/ui/cards/Callout';
+import { Footnote } from '@/components/ui/text/Footnote';
+import { Text } from '@/components/ui/text/Text';
 import {
   EMOTION_TAG_LABELS,
   MAX_CHECK_IN_NOTE_LENGTH,

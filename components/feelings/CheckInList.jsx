@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { CheckInCard } from '@/components/feelings/CheckInCard';
-import { Heading } from '@/components/ui/Heading';
-import { ListBody } from '@/components/ui/ListBody';
+import { ListBody } from '@/components/ui/layout/ListBody';
+import { Heading } from '@/components/ui/text/Heading';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatFullDate } from '@/lib/format';
 

@@ -1,7 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { showToast } from '@/components/ui/toast';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { showToast } from '@/components/ui/feedback/toast';
 import { useSetFavourite } from '@/hooks/feelings/useFavouriteAffirmations';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useHapticPulse } from '@/hooks/useHapticPulse';

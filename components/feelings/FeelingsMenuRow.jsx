@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { useHasCheckIn } from '@/hooks/feelings/useCheckIns';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 

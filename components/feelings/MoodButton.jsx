@@ -1,6 +1,6 @@
 import { MoodIcon } from '@/components/illustrations/MoodIcon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Text } from '@/components/ui/text/Text';
 import { MOOD_LABELS } from '@/constants/feelings';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { MOOD_COLORS } from '@/components/illustrations/palette';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/text/Text';
 import { MAX_MOOD } from '@/constants/feelings';
 import { MAX_CONSTRAINED_FONT_SCALE, SCREEN_PADDING } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { MoodButton } from '@/components/feelings/MoodButton';
 import { MoodPromptCard } from '@/components/feelings/MoodPromptCard';
-import { ErrorMessage } from '@/components/ui/ErrorMessage';
+import { ErrorMessage } from '@/components/ui/feedback/ErrorMessage';
 import { MOODS } from '@/constants/feelings';
 import { mergeClassNames } from '@/lib/classNames';
 

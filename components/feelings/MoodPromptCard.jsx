@@ -1,5 +1,5 @@
-import { GradientCard } from '@/components/ui/GradientCard';
-import { Heading } from '@/components/ui/Heading';
+import { GradientCard } from '@/components/ui/cards/GradientCard';
+import { Heading } from '@/components/ui/text/Heading';
 
 /** `children` is a row of MoodButtons. */
 export function MoodPromptCard({ children }) {

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { MoodChart } from '@/components/feelings/MoodChart';
 import { Scene } from '@/components/illustrations/scenes/Scene';
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { Button } from '@/components/ui/buttons/Button';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { Text } from '@/components/ui/text/Text';
 import { RECENT_DAY_COUNT } from '@/constants/feelings';
 
 function EmptyMoodChart() {

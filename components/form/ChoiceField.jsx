@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
-import { Chip } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/inputs/Chip';
 
 /** Holds one key of `labels`. */
 export function ChoiceField({ name, label, labels }) {

@@ -6,11 +6,11 @@ import { Keyboard } from 'react-native';
 
 import { DateSheet } from '@/components/calendar/DateSheet';
 import { Field } from '@/components/form/Field';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Card } from '@/components/ui/cards/Card';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Text } from '@/components/ui/text/Text';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatFullDate } from '@/lib/format';
 

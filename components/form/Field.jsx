@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { ErrorMessage } from '@/components/ui/ErrorMessage';
-import { Text } from '@/components/ui/Text';
+import { ErrorMessage } from '@/components/ui/feedback/ErrorMessage';
+import { Text } from '@/components/ui/text/Text';
 
 /** A labelled control with its error. `accessory` ends the label row. */
 export function Field({ label, accessory, error, children }) {

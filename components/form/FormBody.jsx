@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { getFocusedInput } from '@/components/ui/TextInput';
+import { getFocusedInput } from '@/components/ui/inputs/TextInput';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { SCREEN_PADDING } from '@/constants/theme';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 

@@ -1,7 +1,7 @@
 import { goBack } from '@/components/navigation/goBack';
 import { Screen } from '@/components/navigation/Screen';
-import { CloseButton } from '@/components/ui/CloseButton';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { CloseButton } from '@/components/ui/buttons/CloseButton';
+import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
 
 /**
  * Renders `children(...data)` once `queries` have loaded a form's initial values. Unlike

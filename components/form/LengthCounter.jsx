@@ -1,4 +1,4 @@
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/text/Text';
 
 export function LengthCounter({ text, maxLength }) {
   const isOverLimit = text.length > maxLength;

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
-import { Chip } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/inputs/Chip';
 
 function toggleValue(values, value) {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];

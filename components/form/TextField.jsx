@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 
 import { Field } from '@/components/form/Field';
 import { LengthCounter } from '@/components/form/LengthCounter';
-import { TextInput } from '@/components/ui/TextInput';
+import { TextInput } from '@/components/ui/inputs/TextInput';
 import { mergeClassNames } from '@/lib/classNames';
 
 /** `maxLength` drives only the counter: the schema rejects longer text, so a paste is never cut. */

@@ -1,8 +1,8 @@
 import Speech from 'lucide-react-native/icons/speech';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Text } from '@/components/ui/text/Text';
 
 export function Definition({ entry }) {
   return (

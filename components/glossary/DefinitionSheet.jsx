@@ -1,6 +1,6 @@
 import { Definition } from '@/components/glossary/Definition';
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Card } from '@/components/ui/Card';
+import { Card } from '@/components/ui/cards/Card';
+import { BottomSheet } from '@/components/ui/overlays/BottomSheet';
 
 export function DefinitionSheet({ entry, onClose }) {
   return (

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { Definition } from '@/components/glossary/Definition';
 import { openGuide } from '@/components/learn/openGuide';
-import { Card } from '@/components/ui/Card';
-import { Heading } from '@/components/ui/Heading';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Card } from '@/components/ui/cards/Card';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { findGuide } from '@/content/guides';
 
 export function GlossaryCard({ entry, hue }) {

@@ -1,4 +1,4 @@
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/text/Text';
 
 /** A word inside reading text. With the link role, a screen reader can focus it on its own. */
 export function GlossaryLink({ text, onPress }) {

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { GlossaryCard } from '@/components/glossary/GlossaryCard';
-import { ChipBar } from '@/components/ui/ChipBar';
-import { ListBody } from '@/components/ui/ListBody';
-import { Text } from '@/components/ui/Text';
+import { ChipBar } from '@/components/ui/inputs/ChipBar';
+import { ListBody } from '@/components/ui/layout/ListBody';
+import { Text } from '@/components/ui/text/Text';
 import glossary from '@/content/glossary.json';
 
 function getInitial(entry) {

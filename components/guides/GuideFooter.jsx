@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { RelatedQuestions } from '@/components/guides/RelatedQuestions';
 import { SourceList } from '@/components/learn/SourceList';
-import { CheckIndicator } from '@/components/ui/CheckIndicator';
-import { Footnote } from '@/components/ui/Footnote';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { RowLabel } from '@/components/ui/RowLabel';
-import { Section } from '@/components/ui/Section';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { CheckIndicator } from '@/components/ui/indicators/CheckIndicator';
+import { Section } from '@/components/ui/layout/Section';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
+import { RowLabel } from '@/components/ui/rows/RowLabel';
+import { Footnote } from '@/components/ui/text/Footnote';
 import { EDUCATION_NOTICE } from '@/constants/notices';
 import { QUIZ_QUESTION_COUNT } from '@/constants/quiz';
 import { useIsGuideRead } from '@/hooks/learn/useGuideProgress';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { CoverPanel } from '@/components/learn/CoverPanel';
-import { Heading } from '@/components/ui/Heading';
-import { Text } from '@/components/ui/Text';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { GUIDE_GROUP_LABELS } from '@/constants/guides';
 import { estimateReadingMinutes } from '@/lib/learn/guideText';
 

@@ -3,7 +3,7 @@ import { useDeferredValue, useRef } from 'react';
 import { GuideArticle } from '@/components/guides/GuideArticle';
 import { GuideFooter } from '@/components/guides/GuideFooter';
 import { GuideHeader } from '@/components/guides/GuideHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { useReadActions } from '@/hooks/learn/useReadActions';
 
 const SCROLL_EVENT_INTERVAL_MS = 100;

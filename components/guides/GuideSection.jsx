@@ -4,10 +4,10 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { View } from 'react-native';
 
 import { Diagram } from '@/components/illustrations/diagrams/Diagram';
-import { BulletList } from '@/components/ui/BulletList';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Icon } from '@/components/ui/icons/Icon';
+import { BulletList } from '@/components/ui/text/BulletList';
+import { Text } from '@/components/ui/text/Text';
 
 function SectionHeader({ heading }) {
   const { isExpanded } = Accordion.useItemContext();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { CheckerRow } from '@/components/checker/CheckerRow';
-import { Button } from '@/components/ui/Button';
-import { Section } from '@/components/ui/Section';
+import { Button } from '@/components/ui/buttons/Button';
+import { Section } from '@/components/ui/layout/Section';
 import { CHECKER_ITEMS } from '@/content/checker';
 import { formatCount } from '@/lib/format';
 

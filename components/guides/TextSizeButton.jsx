@@ -2,8 +2,8 @@ import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import { useState } from 'react';
 
 import { TextSizeControl } from '@/components/settings/TextSizeControl';
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { BottomSheet } from '@/components/ui/overlays/BottomSheet';
 
 export function TextSizeButton() {
   const [isOpen, setIsOpen] = useState(false);

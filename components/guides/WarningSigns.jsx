@@ -4,10 +4,10 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Siren from 'lucide-react-native/icons/siren';
 import { View } from 'react-native';
 
-import { BulletList } from '@/components/ui/BulletList';
-import { Button } from '@/components/ui/Button';
-import { Callout, CalloutHeading } from '@/components/ui/Callout';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Callout, CalloutHeading } from '@/components/ui/cards/Callout';
+import { BulletList } from '@/components/ui/text/BulletList';
+import { Text } from '@/components/ui/text/Text';
 
 function EmergencySigns({ signs }) {
   return (

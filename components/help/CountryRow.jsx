@@ -1,6 +1,6 @@
 import Earth from 'lucide-react-native/icons/earth';
 
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 
 export function CountryRow({ country, onPress }) {
   return (

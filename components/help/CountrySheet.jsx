@@ -1,7 +1,7 @@
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { RadioRow } from '@/components/ui/RadioRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { RowLabel } from '@/components/ui/RowLabel';
+import { BottomSheet } from '@/components/ui/overlays/BottomSheet';
+import { RadioRow } from '@/components/ui/rows/RadioRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { RowLabel } from '@/components/ui/rows/RowLabel';
 import { SUPPORT_COUNTRIES } from '@/lib/support';
 
 export function CountrySheet({ selectedCode, onSelect, onClose, container }) {

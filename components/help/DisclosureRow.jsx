@@ -3,10 +3,10 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { RowLabel } from '@/components/ui/RowLabel';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Icon } from '@/components/ui/icons/Icon';
+import { IconTile } from '@/components/ui/icons/IconTile';
+import { RowLabel } from '@/components/ui/rows/RowLabel';
 
 /** An unframed row for a Card. It starts collapsed, and mounts `children` only while expanded. */
 export function DisclosureRow({

@@ -1,10 +1,10 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Heading } from '@/components/ui/Heading';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { useHelpCountry } from '@/hooks/help/useHelpCountry';
 
 const TEXT_COLOR = 'primary-foreground';

@@ -7,12 +7,12 @@ import { View } from 'react-native';
 
 import { DisclosureRow } from '@/components/help/DisclosureRow';
 import { SuggestedPhrase } from '@/components/help/SuggestedPhrase';
-import { BulletList } from '@/components/ui/BulletList';
-import { Button } from '@/components/ui/Button';
-import { Heading } from '@/components/ui/Heading';
-import { Paragraphs } from '@/components/ui/Paragraphs';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { BulletList } from '@/components/ui/text/BulletList';
+import { Heading } from '@/components/ui/text/Heading';
+import { Paragraphs } from '@/components/ui/text/Paragraphs';
+import { Text } from '@/components/ui/text/Text';
 import help from '@/content/help.json';
 
 function SchoolHelp({ onShowTeacherCard }) {

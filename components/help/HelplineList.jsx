@@ -1,5 +1,5 @@
 import { ServiceList } from '@/components/help/ServiceList';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
 import { useHelpCountry } from '@/hooks/help/useHelpCountry';
 import { listPrimaryServices } from '@/lib/support';
 

@@ -2,11 +2,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Badge } from '@/components/ui/indicators/Badge';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { Text } from '@/components/ui/text/Text';
 import { useOpenSupportLink } from '@/hooks/help/useOpenSupportLink';
 import { formatHostname } from '@/lib/support';
 

@@ -1,7 +1,7 @@
 import Quote from 'lucide-react-native/icons/quote';
 
-import { Callout } from '@/components/ui/Callout';
-import { Text } from '@/components/ui/Text';
+import { Callout } from '@/components/ui/cards/Callout';
+import { Text } from '@/components/ui/text/Text';
 
 export function SuggestedPhrase({ phrase }) {
   return (

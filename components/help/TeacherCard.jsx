@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { GuideCover } from '@/components/illustrations/covers/GuideCover';
 import { Screen } from '@/components/navigation/Screen';
-import { Card } from '@/components/ui/Card';
-import { CloseButton } from '@/components/ui/CloseButton';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Text } from '@/components/ui/Text';
+import { CloseButton } from '@/components/ui/buttons/CloseButton';
+import { Card } from '@/components/ui/cards/Card';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { Text } from '@/components/ui/text/Text';
 import help from '@/content/help.json';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { GuideCover } from '@/components/illustrations/covers/GuideCover';
-import { HUE_SURFACE_CLASS_NAMES } from '@/components/ui/surfaces';
+import { HUE_SURFACE_CLASS_NAMES } from '@/components/ui/cards/surfaces';
 import { GUIDE_HUES } from '@/constants/guides';
 import { mergeClassNames } from '@/lib/classNames';
 

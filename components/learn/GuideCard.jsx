@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { CoverPanel } from '@/components/learn/CoverPanel';
 import { openGuide } from '@/components/learn/openGuide';
-import { Badge } from '@/components/ui/Badge';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Badge } from '@/components/ui/indicators/Badge';
+import { Text } from '@/components/ui/text/Text';
 import { useIsGuideRead } from '@/hooks/learn/useGuideProgress';
 import { mergeClassNames } from '@/lib/classNames';
 import { estimateReadingMinutes } from '@/lib/learn/guideText';

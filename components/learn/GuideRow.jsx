@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { CoverPanel } from '@/components/learn/CoverPanel';
 import { openGuide } from '@/components/learn/openGuide';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Text } from '@/components/ui/text/Text';
 import { findGuide } from '@/content/guides';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 

@@ -7,10 +7,10 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Icon } from '@/components/ui/icons/Icon';
+import { IconTile } from '@/components/ui/icons/IconTile';
+import { Text } from '@/components/ui/text/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { mergeClassNames } from '@/lib/classNames';
 

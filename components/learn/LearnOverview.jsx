@@ -2,11 +2,11 @@ import { View } from 'react-native';
 
 import { GuideCard } from '@/components/learn/GuideCard';
 import { LearnMenu } from '@/components/learn/LearnMenu';
-import { Button } from '@/components/ui/Button';
-import { ErrorMessage } from '@/components/ui/ErrorMessage';
-import { Heading } from '@/components/ui/Heading';
-import { ListBody } from '@/components/ui/ListBody';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { ErrorMessage } from '@/components/ui/feedback/ErrorMessage';
+import { ListBody } from '@/components/ui/layout/ListBody';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { GUIDE_GROUP_LABELS } from '@/constants/guides';
 import { GUIDES } from '@/content/guides';
 import { useReadGuideIds } from '@/hooks/learn/useGuideProgress';

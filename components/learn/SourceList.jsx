@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { Text } from '@/components/ui/text/Text';
 import SOURCES from '@/content/sources.json';
 import { groupSourcesByPublisher } from '@/lib/learn/sources';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { GuideCover } from '@/components/illustrations/covers/GuideCover';
-import { Card } from '@/components/ui/Card';
-import { Heading } from '@/components/ui/Heading';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 /** The heading of a topic's list, beside the cover of `guideId`. A compact layout omits the cover. */

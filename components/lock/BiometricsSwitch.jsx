@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
 import { BIOMETRIC_ICONS } from '@/components/lock/biometricIcons';
-import { IconTile } from '@/components/ui/IconTile';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { IconTile } from '@/components/ui/icons/IconTile';
+import { SwitchRow } from '@/components/ui/rows/SwitchRow';
 import { useConfirmation } from '@/context/ConfirmationProvider';
+import { useUpdateSettings } from '@/hooks/settings/useUpdateSettings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 const SHARED_DEVICE_WARNING = {

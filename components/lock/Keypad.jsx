@@ -1,9 +1,9 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Text } from '@/components/ui/text/Text';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { useHapticPulse } from '@/hooks/useHapticPulse';
 import { mergeClassNames } from '@/lib/classNames';

@@ -3,9 +3,9 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { Platform } from 'react-native';
 
-import { DividedList } from '@/components/ui/DividedList';
-import { IconRow } from '@/components/ui/IconRow';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { DividedList } from '@/components/ui/layout/DividedList';
+import { IconRow } from '@/components/ui/rows/IconRow';
 
 const LOCK_FEATURES = [
   {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { Screen } from '@/components/navigation/Screen';
-import { CloseButton } from '@/components/ui/CloseButton';
+import { CloseButton } from '@/components/ui/buttons/CloseButton';
 
 /** Unlike `goBack`, this is idempotent: the user can close a form while its save is pending. */
 export function closeLockForm() {

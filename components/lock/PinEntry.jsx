@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppIcon } from '@/components/illustrations/AppIcon';
 import { Keypad } from '@/components/lock/Keypad';
 import { PinPrompt } from '@/components/lock/PinPrompt';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { PIN_LENGTH } from '@/constants/lock';
 import { useBackgroundListener } from '@/hooks/lock/useBackgroundListener';
 

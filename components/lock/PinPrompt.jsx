@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Heading } from '@/components/ui/Heading';
-import { Text } from '@/components/ui/Text';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { PIN_LENGTH } from '@/constants/lock';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { useAppTheme } from '@/context/ThemeContext';

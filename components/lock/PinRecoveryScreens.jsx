@@ -5,13 +5,13 @@ import { BIOMETRIC_ICONS } from '@/components/lock/biometricIcons';
 import { BackButton } from '@/components/navigation/BackButton';
 import { HeaderButton } from '@/components/navigation/HeaderButton';
 import { Screen } from '@/components/navigation/Screen';
-import { BulletList } from '@/components/ui/BulletList';
-import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { SceneCard } from '@/components/ui/SceneCard';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Callout } from '@/components/ui/cards/Callout';
+import { SceneCard } from '@/components/ui/cards/SceneCard';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { BulletList } from '@/components/ui/text/BulletList';
+import { Text } from '@/components/ui/text/Text';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 const REINSTALL_STEPS = [

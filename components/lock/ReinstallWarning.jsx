@@ -1,10 +1,10 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 
-import { BulletList } from '@/components/ui/BulletList';
-import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { SceneCard } from '@/components/ui/SceneCard';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Button } from '@/components/ui/buttons/Button';
+import { Callout } from '@/components/ui/cards/Callout';
+import { SceneCard } from '@/components/ui/cards/SceneCard';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { BulletList } from '@/components/ui/text/BulletList';
 
 const PIN_TIPS = [
   'Easy for you to remember',

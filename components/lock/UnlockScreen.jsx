@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BIOMETRIC_ICONS } from '@/components/lock/biometricIcons';
 import { CurrentPinEntry } from '@/components/lock/CurrentPinEntry';
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { unlockApp } from '@/stores/lockStore';
 
 export function UnlockScreen({ biometricUnlock, onForgotPin, onGetHelp }) {

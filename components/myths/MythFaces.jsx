@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { GuideCover } from '@/components/illustrations/covers/GuideCover';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { RowLabel } from '@/components/ui/RowLabel';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Icon } from '@/components/ui/icons/Icon';
+import { IconTile } from '@/components/ui/icons/IconTile';
+import { RowLabel } from '@/components/ui/rows/RowLabel';
+import { Text } from '@/components/ui/text/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useThemeColors } from '@/hooks/useThemeColors';
 

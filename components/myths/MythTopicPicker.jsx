@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { CoverPanel } from '@/components/learn/CoverPanel';
 import { HeaderButton } from '@/components/navigation/HeaderButton';
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { RadioRow } from '@/components/ui/RadioRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { RowLabel } from '@/components/ui/RowLabel';
+import { BottomSheet } from '@/components/ui/overlays/BottomSheet';
+import { RadioRow } from '@/components/ui/rows/RadioRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { RowLabel } from '@/components/ui/rows/RowLabel';
 import { GUIDES } from '@/content/guides';
 import MYTHS from '@/content/myths.json';
 import { formatCount } from '@/lib/format';

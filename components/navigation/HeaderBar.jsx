@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Heading } from '@/components/ui/Heading';
+import { Heading } from '@/components/ui/text/Heading';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 

@@ -1,5 +1,5 @@
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Text } from '@/components/ui/text/Text';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 
 export function HeaderButton({ label, ...props }) {

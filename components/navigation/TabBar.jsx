@@ -1,8 +1,8 @@
 import { Platform, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Text } from '@/components/ui/text/Text';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { useHapticPulse } from '@/hooks/useHapticPulse';
 

@@ -5,7 +5,7 @@ import { BackButton } from '@/components/navigation/BackButton';
 import { GetHelpButton } from '@/components/navigation/GetHelpButton';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenFooter } from '@/components/navigation/ScreenFooter';
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { DEFAULT_CHARACTER } from '@/constants/character';
 import { useConfirmation } from '@/context/ConfirmationProvider';
 import { useCompleteOnboarding } from '@/hooks/onboarding/useCompleteOnboarding';

@@ -2,9 +2,9 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Scene } from '@/components/illustrations/scenes/Scene';
 import { PortraitCollage } from '@/components/onboarding/PortraitCollage';
-import { Card } from '@/components/ui/Card';
-import { Heading } from '@/components/ui/Heading';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 const HORIZONTAL_PADDING = 24;

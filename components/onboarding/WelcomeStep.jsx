@@ -6,7 +6,7 @@ import { BackButton } from '@/components/navigation/BackButton';
 import { HeaderButton } from '@/components/navigation/HeaderButton';
 import { Screen } from '@/components/navigation/Screen';
 import { WelcomePager } from '@/components/onboarding/WelcomePager';
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { WELCOME_CARDS } from '@/constants/onboarding';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { mergeClassNames } from '@/lib/classNames';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 
-import { CheckableCard } from '@/components/ui/CheckableCard';
-import { createDeleteItem, createEditItem } from '@/components/ui/OverflowMenu';
+import { CheckableCard } from '@/components/ui/cards/CheckableCard';
+import { createDeleteItem, createEditItem } from '@/components/ui/overlays/OverflowMenu';
 import { RECIPIENT_LABELS } from '@/constants/questions';
 import { useDeleteQuestion, useSetQuestionAsked } from '@/hooks/questions/useQuestions';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

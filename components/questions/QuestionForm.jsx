@@ -1,7 +1,7 @@
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { Footnote } from '@/components/ui/Footnote';
+import { Footnote } from '@/components/ui/text/Footnote';
 import { VISIBILITY_NOTICE } from '@/constants/notices';
 import { DEFAULT_RECIPIENT, MAX_QUESTION_LENGTH, RECIPIENT_LABELS } from '@/constants/questions';
 import { useAddQuestion, useUpdateQuestion } from '@/hooks/questions/useQuestions';

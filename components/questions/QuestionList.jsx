@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 
 import { QuestionCard } from '@/components/questions/QuestionCard';
 import { QuestionCountCard } from '@/components/questions/QuestionCountCard';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
-import { Footnote } from '@/components/ui/Footnote';
-import { ListBody } from '@/components/ui/ListBody';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Button } from '@/components/ui/buttons/Button';
+import { FloatingAddButton } from '@/components/ui/buttons/FloatingAddButton';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ListBody } from '@/components/ui/layout/ListBody';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { Footnote } from '@/components/ui/text/Footnote';
 import { VISIBILITY_NOTICE } from '@/constants/notices';
 
 function openQuestionForm() {

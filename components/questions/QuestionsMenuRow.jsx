@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
 
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { useUnaskedQuestionCount } from '@/hooks/questions/useQuestions';
 import { formatCount } from '@/lib/format';
 

@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 
-import { Callout } from '@/components/ui/Callout';
-import { Text } from '@/components/ui/Text';
+import { Callout } from '@/components/ui/cards/Callout';
+import { Text } from '@/components/ui/text/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getCorrectOption } from '@/lib/quiz';
 

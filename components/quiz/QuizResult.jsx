@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { goBack } from '@/components/navigation/goBack';
 import { QuizReview } from '@/components/quiz/QuizReview';
 import { ScoreCard } from '@/components/quiz/ScoreCard';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ErrorMessage } from '@/components/ui/ErrorMessage';
-import { Footnote } from '@/components/ui/Footnote';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Button } from '@/components/ui/buttons/Button';
+import { Card } from '@/components/ui/cards/Card';
+import { ErrorMessage } from '@/components/ui/feedback/ErrorMessage';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { Footnote } from '@/components/ui/text/Footnote';
 import { EDUCATION_NOTICE } from '@/constants/notices';
 import { calculateScore, listMissedQuestions } from '@/lib/quiz';
 

@@ -2,10 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 
 import { GuideRow } from '@/components/learn/GuideRow';
-import { DividedList } from '@/components/ui/DividedList';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { Icon } from '@/components/ui/icons/Icon';
+import { DividedList } from '@/components/ui/layout/DividedList';
+import { Text } from '@/components/ui/text/Text';
 import { getCorrectOption } from '@/lib/quiz';
 
 function ReviewRow({ question }) {

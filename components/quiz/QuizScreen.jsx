@@ -6,7 +6,7 @@ import { ScreenFooter } from '@/components/navigation/ScreenFooter';
 import { QuizProgress } from '@/components/quiz/QuizProgress';
 import { QuizQuestion } from '@/components/quiz/QuizQuestion';
 import { QuizResult } from '@/components/quiz/QuizResult';
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { findGuide } from '@/content/guides';
 import { useQuizSession } from '@/hooks/quiz/useQuizSession';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';

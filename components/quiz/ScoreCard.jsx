@@ -2,9 +2,9 @@ import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 
 import { TrophyCard } from '@/components/quiz/TrophyCard';
-import { Heading } from '@/components/ui/Heading';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { QUIZ_QUESTION_COUNT } from '@/constants/quiz';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatScore } from '@/lib/quiz';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Scene } from '@/components/illustrations/scenes/Scene';
-import { GradientCard } from '@/components/ui/GradientCard';
+import { GradientCard } from '@/components/ui/cards/GradientCard';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 export function TrophyCard({ children }) {

@@ -2,8 +2,8 @@ import { createMoveActions } from '@/components/routines/moveActions';
 import { openRoutineItemForm } from '@/components/routines/navigation';
 import { RoutineItemCard } from '@/components/routines/RoutineItemCard';
 import { RoutineProgressCard } from '@/components/routines/RoutineProgressCard';
-import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
-import { ListBody } from '@/components/ui/ListBody';
+import { FloatingAddButton } from '@/components/ui/buttons/FloatingAddButton';
+import { ListBody } from '@/components/ui/layout/ListBody';
 import { useMoveRoutineItem } from '@/hooks/routines/useMoveRoutineItem';
 import { getPeriodKey } from '@/lib/routines';
 

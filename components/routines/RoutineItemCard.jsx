@@ -1,7 +1,7 @@
 import { getAccessibilityActionProps } from '@/components/routines/moveActions';
 import { openRoutineItemForm } from '@/components/routines/navigation';
-import { CheckableCard } from '@/components/ui/CheckableCard';
-import { createDeleteItem, createEditItem } from '@/components/ui/OverflowMenu';
+import { CheckableCard } from '@/components/ui/cards/CheckableCard';
+import { createDeleteItem, createEditItem } from '@/components/ui/overlays/OverflowMenu';
 import { useDeleteRoutineItem, useSetRoutineItemDone } from '@/hooks/routines/useRoutineItems';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteAction } from '@/hooks/useDeleteAction';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { GradientCard } from '@/components/ui/GradientCard';
-import { Heading } from '@/components/ui/Heading';
-import { ProgressRing } from '@/components/ui/ProgressRing';
-import { Text } from '@/components/ui/Text';
+import { GradientCard } from '@/components/ui/cards/GradientCard';
+import { ProgressRing } from '@/components/ui/indicators/ProgressRing';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { calculateProgress } from '@/lib/routines';
 
 const NEARLY_COMPLETE_RATIO = 0.6;

@@ -1,7 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
 import { openRoutines } from '@/components/routines/navigation';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { useDailyProgress } from '@/hooks/routines/useDailyProgress';
 
 export function RoutinesMenuRow() {

@@ -4,10 +4,10 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { createMoveActions, getAccessibilityActionProps } from '@/components/routines/moveActions';
-import { Card } from '@/components/ui/Card';
-import { Footnote } from '@/components/ui/Footnote';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Footnote } from '@/components/ui/text/Footnote';
+import { Text } from '@/components/ui/text/Text';
 import { CARD_GAP } from '@/constants/theme';
 import { useAppTheme } from '@/context/ThemeContext';
 import { useMoveRoutineItem } from '@/hooks/routines/useMoveRoutineItem';

@@ -1,5 +1,5 @@
 import { CheckerRow } from '@/components/checker/CheckerRow';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
 import { findCheckerItem } from '@/content/checker';
 
 const EMERGENCY_CHECKER_IDS = [

@@ -3,8 +3,8 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useState } from 'react';
 
 import { SaveQuestionButton } from '@/components/checker/SaveQuestionButton';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 
 /** The actions for a search that did not answer `query`. */
 export function SearchFallback({ title, query }) {

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { EmptySearchResults } from '@/components/search/EmptySearchResults';
 import { SearchFallback } from '@/components/search/SearchFallback';
-import { ListBody } from '@/components/ui/ListBody';
+import { ListBody } from '@/components/ui/layout/ListBody';
 
 function getResultKey({ type, id }) {
   return `${type}/${id}`;

@@ -4,7 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Layers from 'lucide-react-native/icons/layers';
 
 import { CheckerRow } from '@/components/checker/CheckerRow';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { findCheckerItem } from '@/content/checker';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 

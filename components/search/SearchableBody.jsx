@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
-import { SearchField } from '@/components/ui/SearchField';
+import { SearchField } from '@/components/ui/inputs/SearchField';
 
 /** A search field above `children`, which `ResultsComponent` replaces while there is a query. */
 export function SearchableBody({ label, placeholder, ResultsComponent, children }) {

@@ -7,8 +7,8 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import { ChoiceSetting } from '@/components/settings/ChoiceSetting';
 import { SwitchSetting } from '@/components/settings/SwitchSetting';
 import { TextSizeControl } from '@/components/settings/TextSizeControl';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { useSystemReduceMotion } from '@/hooks/useSystemReduceMotion';
 
 const THEME_OPTIONS = [

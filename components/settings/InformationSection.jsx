@@ -3,9 +3,9 @@ import Info from 'lucide-react-native/icons/info';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
 import { CountrySetting } from '@/components/settings/CountrySetting';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 
 export function InformationSection() {
   return (

@@ -6,9 +6,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { DeleteAllDialog } from '@/components/data/DeleteAllDialog';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 export function PrivacySection() {

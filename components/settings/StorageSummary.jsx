@@ -3,8 +3,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import { IconRow } from '@/components/ui/IconRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { IconRow } from '@/components/ui/rows/IconRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 
 const STORAGE_FACTS = [
   {

@@ -1,5 +1,5 @@
-import { IconTile } from '@/components/ui/IconTile';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { IconTile } from '@/components/ui/icons/IconTile';
+import { SwitchRow } from '@/components/ui/rows/SwitchRow';
 import { useSetting } from '@/hooks/settings/useSetting';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 

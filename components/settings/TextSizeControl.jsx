@@ -1,8 +1,8 @@
 import Type from 'lucide-react-native/icons/type';
 
 import { ChoiceSetting } from '@/components/settings/ChoiceSetting';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Text } from '@/components/ui/text/Text';
 
 const TEXT_SCALE_OPTIONS = [
   { value: 's', label: 'Small', icon: Type, iconSize: 16 },

@@ -2,8 +2,8 @@ import House from 'lucide-react-native/icons/house';
 
 import { ChoiceSetting } from '@/components/settings/ChoiceSetting';
 import { SwitchSetting } from '@/components/settings/SwitchSetting';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Section } from '@/components/ui/Section';
+import { Section } from '@/components/ui/layout/Section';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
 
 const WEEK_START_OPTIONS = [
   { value: 'monday', label: 'Monday' },

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/inputs/Chip';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { addDaysToDate } from '@/lib/dates';
 

@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/components/ui/feedback/toast';
 import { TIMER_KINDS } from '@/constants/study';
 import { useHasStaleDeadline, useTimerStatus } from '@/hooks/study/useCountdown';
 import { useFocusTimer, useReconcileTimer } from '@/hooks/study/useFocusTimer';

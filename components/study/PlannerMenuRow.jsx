@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { useOpenTaskCounts } from '@/hooks/study/useTasks';
 import { formatCount } from '@/lib/format';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { TIMER_KINDS } from '@/constants/study';
 import { useRemainingSeconds, useTimerStatus } from '@/hooks/study/useCountdown';
 import { useFocusTimer } from '@/hooks/study/useFocusTimer';

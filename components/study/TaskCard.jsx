@@ -1,7 +1,7 @@
 import { openTaskForm } from '@/components/study/openTaskForm';
-import { CheckableCard } from '@/components/ui/CheckableCard';
-import { createDeleteItem, createEditItem } from '@/components/ui/OverflowMenu';
-import { showToast } from '@/components/ui/toast';
+import { CheckableCard } from '@/components/ui/cards/CheckableCard';
+import { showToast } from '@/components/ui/feedback/toast';
+import { createDeleteItem, createEditItem } from '@/components/ui/overlays/OverflowMenu';
 import { useDeleteTask, useSetTaskDone } from '@/hooks/study/useTasks';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteAction } from '@/hooks/useDeleteAction';

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { TaskCard } from '@/components/study/TaskCard';
 import { UpcomingTasksCard } from '@/components/study/UpcomingTasksCard';
-import { CalloutHeading } from '@/components/ui/Callout';
-import { ListBody } from '@/components/ui/ListBody';
+import { CalloutHeading } from '@/components/ui/cards/Callout';
+import { ListBody } from '@/components/ui/layout/ListBody';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { groupTasks } from '@/lib/study/planner';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 
 import { HUE_SHADES } from '@/components/illustrations/palette';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/icons/Icon';
+import { Text } from '@/components/ui/text/Text';
 import { TIMER_KINDS } from '@/constants/study';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';

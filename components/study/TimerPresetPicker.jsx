@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Text } from '@/components/ui/text/Text';
 import { TIMER_KINDS } from '@/constants/study';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { mergeClassNames } from '@/lib/classNames';

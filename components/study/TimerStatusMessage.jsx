@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Heading } from '@/components/ui/Heading';
-import { Text } from '@/components/ui/Text';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const PAUSED_MESSAGE = { title: 'Paused', description: 'Carry on when you’re ready.' };

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { getTipIcon } from '@/components/study/tipIcons';
-import { Card } from '@/components/ui/Card';
-import { Heading } from '@/components/ui/Heading';
-import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { IconTile } from '@/components/ui/icons/IconTile';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 
 const TIP_HUES = ['amber', 'blue', 'green', 'purple', 'orange', 'teal'];
 

@@ -2,10 +2,10 @@ import { ScrollView, View } from 'react-native';
 
 import { Scene } from '@/components/illustrations/scenes/Scene';
 import { openTaskForm } from '@/components/study/openTaskForm';
-import { Card } from '@/components/ui/Card';
-import { Heading } from '@/components/ui/Heading';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Card } from '@/components/ui/cards/Card';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { UPCOMING_DAY_COUNT } from '@/constants/study';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { mergeClassNames } from '@/lib/classNames';

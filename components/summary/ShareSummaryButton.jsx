@@ -1,9 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { showErrorToast } from '@/components/ui/toast';
+import { Button } from '@/components/ui/buttons/Button';
+import { showErrorToast } from '@/components/ui/feedback/toast';
+import { Text } from '@/components/ui/text/Text';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { renderSummaryHtml } from '@/lib/summary/renderSummaryHtml';

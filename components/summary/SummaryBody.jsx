@@ -6,9 +6,9 @@ import { ShareSummaryButton } from '@/components/summary/ShareSummaryButton';
 import { CountCard, NoteCard, PeriodsCard, QuestionsCard } from '@/components/summary/SummaryCards';
 import { SummaryHeader } from '@/components/summary/SummaryHeader';
 import { SummaryOptions } from '@/components/summary/SummaryOptions';
-import { Footnote } from '@/components/ui/Footnote';
-import { Heading } from '@/components/ui/Heading';
-import { ListBody } from '@/components/ui/ListBody';
+import { ListBody } from '@/components/ui/layout/ListBody';
+import { Footnote } from '@/components/ui/text/Footnote';
+import { Heading } from '@/components/ui/text/Heading';
 import { SUMMARY_LABELS, SUMMARY_NOTICE } from '@/constants/summary';
 import { buildSummary } from '@/lib/summary/buildSummary';
 

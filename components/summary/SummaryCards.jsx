@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { DividedList } from '@/components/ui/DividedList';
-import { Text } from '@/components/ui/Text';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { Card } from '@/components/ui/cards/Card';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { DividedList } from '@/components/ui/layout/DividedList';
+import { Text } from '@/components/ui/text/Text';
 import { SUMMARY_LABELS } from '@/constants/summary';
 
 function Bar({ ratio, trackRatio = 1 }) {

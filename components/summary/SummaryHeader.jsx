@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { Scene } from '@/components/illustrations/scenes/Scene';
-import { DividedList } from '@/components/ui/DividedList';
-import { GradientCard } from '@/components/ui/GradientCard';
-import { Heading } from '@/components/ui/Heading';
-import { Text } from '@/components/ui/Text';
+import { GradientCard } from '@/components/ui/cards/GradientCard';
+import { DividedList } from '@/components/ui/layout/DividedList';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { SUMMARY_LABELS } from '@/constants/summary';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 

@@ -1,11 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Footnote } from '@/components/ui/Footnote';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { BottomSheet } from '@/components/ui/overlays/BottomSheet';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { SwitchRow } from '@/components/ui/rows/SwitchRow';
+import { Footnote } from '@/components/ui/text/Footnote';
 
 /** The switches are in a sheet, so that one stray tap by a reader cannot reveal the notes. */
 export function SummaryOptions({ options, hasQuestions, onChange }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Hatching } from '@/components/tracker/Hatching';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/text/Text';
 
 function LegendItem({ label, children }) {
   return (

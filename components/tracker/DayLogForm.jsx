@@ -2,7 +2,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { MultipleChoiceField } from '@/components/form/MultipleChoiceField';
 import { TextField } from '@/components/form/TextField';
 import { FlowField } from '@/components/tracker/FlowField';
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/indicators/Badge';
 import { DISCOMFORT_LABELS, MAX_DAY_NOTE_LENGTH } from '@/constants/dayLog';
 import { FUTURE_DATE_MESSAGE } from '@/constants/tracker';
 import { useDeleteDayLog, useSaveDayLog } from '@/hooks/tracker/useDayLogs';

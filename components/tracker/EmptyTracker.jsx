@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { Scene } from '@/components/illustrations/scenes/Scene';
 import { GuideRow } from '@/components/learn/GuideRow';
-import { Card } from '@/components/ui/Card';
-import { Heading } from '@/components/ui/Heading';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 
 export function EmptyTracker() {
   return (

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { DateSheet } from '@/components/calendar/DateSheet';
-import { Button } from '@/components/ui/Button';
-import { ErrorMessage } from '@/components/ui/ErrorMessage';
-import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/toast';
+import { Button } from '@/components/ui/buttons/Button';
+import { ErrorMessage } from '@/components/ui/feedback/ErrorMessage';
+import { showToast } from '@/components/ui/feedback/toast';
+import { Text } from '@/components/ui/text/Text';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { getOpenPeriod, getPeriodDateRange } from '@/lib/tracker/periods';

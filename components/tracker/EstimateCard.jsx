@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import { EstimateExplanationSheet } from '@/components/tracker/EstimateExplanationSheet';
 import { MissedLogButton } from '@/components/tracker/MissedLogButton';
-import { Card } from '@/components/ui/Card';
-import { Heading } from '@/components/ui/Heading';
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Card } from '@/components/ui/cards/Card';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { LATE_MESSAGE } from '@/constants/tracker';
 import { getEstimateStatus, getEstimateWindow, WINDOW_MARGIN_DAYS } from '@/lib/cycle';
 import { formatDateRange, formatLongDate } from '@/lib/format';

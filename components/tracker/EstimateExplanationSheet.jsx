@@ -3,11 +3,11 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Footnote } from '@/components/ui/Footnote';
-import { IconTile } from '@/components/ui/IconTile';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
+import { IconTile } from '@/components/ui/icons/IconTile';
+import { BottomSheet } from '@/components/ui/overlays/BottomSheet';
+import { RowGroup } from '@/components/ui/rows/RowGroup';
+import { Footnote } from '@/components/ui/text/Footnote';
+import { Text } from '@/components/ui/text/Text';
 import { SAMPLE_SIZE } from '@/lib/cycle';
 import { addDaysToDate } from '@/lib/dates';
 import { formatLongDate } from '@/lib/format';

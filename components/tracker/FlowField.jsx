@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { FlowIcon } from '@/components/illustrations/FlowIcon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Text } from '@/components/ui/text/Text';
 import { FLOW_LABELS } from '@/constants/dayLog';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useThemeColors } from '@/hooks/useThemeColors';

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
 import { HistoryRow } from '@/components/tracker/HistoryRow';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
-import { ListBody } from '@/components/ui/ListBody';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Button } from '@/components/ui/buttons/Button';
+import { FloatingAddButton } from '@/components/ui/buttons/FloatingAddButton';
+import { Card } from '@/components/ui/cards/Card';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ListBody } from '@/components/ui/layout/ListBody';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { buildCycleHistory } from '@/lib/tracker/history';
 

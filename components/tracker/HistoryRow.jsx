@@ -2,9 +2,13 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { MissedLogButton } from '@/components/tracker/MissedLogButton';
-import { Button } from '@/components/ui/Button';
-import { createDeleteItem, createEditItem, OverflowMenu } from '@/components/ui/OverflowMenu';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import {
+  createDeleteItem,
+  createEditItem,
+  OverflowMenu,
+} from '@/components/ui/overlays/OverflowMenu';
+import { Text } from '@/components/ui/text/Text';
 import { usePeriodDeletion } from '@/hooks/tracker/usePeriodDeletion';
 import { useDeleteAction } from '@/hooks/useDeleteAction';
 import { isValidCycleLength } from '@/lib/cycle';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Text } from '@/components/ui/text/Text';
 import { addDaysToDate } from '@/lib/dates';
 
 /** Opens the period form with its calendar at the middle of the history `entry`'s cycle. */

@@ -1,7 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 
-import { Callout } from '@/components/ui/Callout';
-import { Text } from '@/components/ui/Text';
+import { Callout } from '@/components/ui/cards/Callout';
+import { Text } from '@/components/ui/text/Text';
 import { MAX_CYCLE_DAYS, MIN_CYCLE_DAYS } from '@/lib/cycle';
 
 export function NoEstimateCard({ periodCount }) {

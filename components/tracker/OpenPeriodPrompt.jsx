@@ -2,9 +2,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { View } from 'react-native';
 
 import { EndPeriodButton } from '@/components/tracker/EndPeriodButton';
-import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Callout } from '@/components/ui/cards/Callout';
+import { Text } from '@/components/ui/text/Text';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { formatLongDate } from '@/lib/format';

@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import { EndPeriodButton } from '@/components/tracker/EndPeriodButton';
-import { Button } from '@/components/ui/Button';
-import { showToast } from '@/components/ui/toast';
+import { Button } from '@/components/ui/buttons/Button';
+import { showToast } from '@/components/ui/feedback/toast';
 import { useDeletePeriod } from '@/hooks/tracker/usePeriods';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

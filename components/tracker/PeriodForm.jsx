@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
-import { SceneCard } from '@/components/ui/SceneCard';
+import { SceneCard } from '@/components/ui/cards/SceneCard';
 import { usePeriodDeletion } from '@/hooks/tracker/usePeriodDeletion';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
 import { useCurrentDate } from '@/hooks/useCurrentDate';

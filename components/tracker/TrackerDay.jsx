@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { Hatching } from '@/components/tracker/Hatching';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { Text } from '@/components/ui/text/Text';
 import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 import { mergeClassNames } from '@/lib/classNames';
 

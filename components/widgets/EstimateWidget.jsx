@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { CycleProgressBar } from '@/components/tracker/CycleProgressBar';
-import { Badge } from '@/components/ui/Badge';
-import { Text } from '@/components/ui/Text';
-import { TitledCard } from '@/components/ui/TitledCard';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/buttons/Touchable';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { Badge } from '@/components/ui/indicators/Badge';
+import { Text } from '@/components/ui/text/Text';
 import { LATE_MESSAGE } from '@/constants/tracker';
 import { usePeriods } from '@/hooks/tracker/usePeriods';
 import { useCurrentDate } from '@/hooks/useCurrentDate';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { CharacterPortrait } from '@/components/illustrations/character/CharacterPortrait';
-import { GradientCard } from '@/components/ui/GradientCard';
-import { Heading } from '@/components/ui/Heading';
-import { Text } from '@/components/ui/Text';
+import { GradientCard } from '@/components/ui/cards/GradientCard';
+import { Heading } from '@/components/ui/text/Heading';
+import { Text } from '@/components/ui/text/Text';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTimeOfDay } from '@/hooks/useTimeOfDay';

@@ -1,5 +1,5 @@
 import { CheckInButtons } from '@/components/feelings/CheckInButtons';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
 
 export function MoodWidget() {
   return (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 
 import { GuideRow } from '@/components/learn/GuideRow';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { GUIDES } from '@/content/guides';
 
 /** Offers the first unread guide, or the quiz once every guide is read. */

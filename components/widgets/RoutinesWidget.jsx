@@ -1,9 +1,9 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
 import { openRoutines } from '@/components/routines/navigation';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { ProgressRing } from '@/components/ui/ProgressRing';
-import { TitledCard } from '@/components/ui/TitledCard';
+import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { ProgressRing } from '@/components/ui/indicators/ProgressRing';
+import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { ROUTINE_LABELS } from '@/constants/routines';
 import { useSettingsStore } from '@/stores/settingsStore';
 

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useNavigationContainerRef } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
 
-import { hideToast } from '@/components/ui/toast';
+import { hideToast } from '@/components/ui/feedback/toast';
 import { useDatabase, useSetDatabase } from '@/context/DatabaseContext';
 import { getSettings } from '@/db/repositories/settings';
 import { useSettingsStore } from '@/stores/settingsStore';

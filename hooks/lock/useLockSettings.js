@@ -1,7 +1,7 @@
 import { useAdapters } from '@/context/AdaptersContext';
 import { savePin } from '@/db/repositories/lockSecrets';
 import { useClearLockSecrets } from '@/hooks/lock/useClearLockSecrets';
-import { useUpdateSettings } from '@/hooks/useUpdateSettings';
+import { useUpdateSettings } from '@/hooks/settings/useUpdateSettings';
 import { unlockApp } from '@/stores/lockStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 

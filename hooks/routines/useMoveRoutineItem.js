@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { announceMessage } from '@/components/ui/announcements';
-import { showErrorToast } from '@/components/ui/toast';
+import { announceMessage } from '@/components/ui/feedback/announcements';
+import { showErrorToast } from '@/components/ui/feedback/toast';
 import { useReorderRoutineItems } from '@/hooks/routines/useRoutineItems';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { moveItem } from '@/lib/routines';

@@ -1,5 +1,5 @@
+import { useUpdateSettings } from '@/hooks/settings/useUpdateSettings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 /** Returns `[value, saveValue]` for the setting `name`. A failed save shows a toast. */

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/components/ui/feedback/toast';
 import { useConfirmation } from '@/context/ConfirmationProvider';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

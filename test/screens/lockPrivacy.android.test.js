@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Linking } from 'react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
-import { announceMessage } from '@/components/ui/announcements';
-import { showErrorToast } from '@/components/ui/toast';
+import { announceMessage } from '@/components/ui/feedback/announcements';
+import { showErrorToast } from '@/components/ui/feedback/toast';
 import { enterText, pressButton } from '@/test/actions';
 import {
   backgroundAndResumeApp,

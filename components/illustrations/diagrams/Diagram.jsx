@@ -6,7 +6,7 @@ import { PadStepsDiagram } from '@/components/illustrations/diagrams/PadStepsDia
 import { ProductComparisonDiagram } from '@/components/illustrations/diagrams/ProductComparisonDiagram';
 import { PubertyTimelineDiagram } from '@/components/illustrations/diagrams/PubertyTimelineDiagram';
 import { SchoolKitDiagram } from '@/components/illustrations/diagrams/SchoolKitDiagram';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/text/Text';
 import diagrams from '@/content/diagrams.json';
 
 const DIAGRAM_COMPONENTS = {

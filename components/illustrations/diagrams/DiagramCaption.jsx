@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/text/Text';
 
 /** Label and optional detail of a diagram `item`. `stepNumber`, if given, precedes the label. */
 export function DiagramCaption({ item, stepNumber, isCentered = false }) {

@@ -7,8 +7,8 @@ import { MenstrualCup } from '@/components/illustrations/parts/MenstrualCup';
 import { Pad } from '@/components/illustrations/parts/Pad';
 import { Pants } from '@/components/illustrations/parts/Pants';
 import { Tampon } from '@/components/illustrations/parts/Tampon';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/cards/Card';
+import { Text } from '@/components/ui/text/Text';
 
 function ProductGroup({ title, hue, children }) {
   return (
