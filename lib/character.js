@@ -15,10 +15,10 @@ export function getAttributeLabels(appearance) {
 
 /** Returns `[{ id, label }]`. With a hijab, the `hairColour` options take their scarf labels. */
 export function listAttributeOptions(attribute, appearance) {
-  const isScarfColour = attribute === 'hairColour' && hasScarf(appearance);
+  const isScarfColor = attribute === 'hairColour' && hasScarf(appearance);
   return APPEARANCE_OPTIONS[attribute].map((option) => ({
     id: option.id,
-    label: isScarfColour ? option.scarfLabel : option.label,
+    label: isScarfColor ? option.scarfLabel : option.label,
   }));
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import {
   ACCESSORIES,
-  HAIR_COLOURS,
+  HAIR_COLORS,
   HAIR_STYLES,
   MAX_NICKNAME_LENGTH,
   OUTFITS,
@@ -17,7 +17,7 @@ function createOptionIdSchema(options) {
 export const characterSchema = z.object({
   skinTone: createOptionIdSchema(SKIN_TONES),
   hairStyle: createOptionIdSchema(HAIR_STYLES),
-  hairColour: createOptionIdSchema(HAIR_COLOURS),
+  hairColour: createOptionIdSchema(HAIR_COLORS),
   outfit: createOptionIdSchema(OUTFITS),
   accessory: createOptionIdSchema(ACCESSORIES),
   nickname: createTextSchema(MAX_NICKNAME_LENGTH),

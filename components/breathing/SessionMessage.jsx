@@ -6,14 +6,14 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 /** The text below the circle. It grows, which keeps the controls at the bottom of the screen. */
 export function SessionMessage({ title, description }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View className="grow gap-1">
-      <Heading variant={isCompact ? 'heading' : 'display'} className="text-center">
+      <Heading variant={isCompactLayout ? 'heading' : 'display'} className="text-center">
         {title}
       </Heading>
       <Text
-        variant={isCompact ? 'caption' : 'reading'}
+        variant={isCompactLayout ? 'caption' : 'reading'}
         color="muted-foreground"
         className="text-center"
       >

@@ -16,11 +16,11 @@ import { mergeClassNames } from '@/lib/classNames';
 const MIN_CARD_HEIGHT = 154;
 
 function CarouselHeader({ activeIndex, totalCount, onIndexChange }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <Heading>Affirmations</Heading>
-      <View className={mergeClassNames('flex-row items-center', isCompact && 'w-full')}>
+      <View className={mergeClassNames('flex-row items-center', isCompactLayout && 'w-full')}>
         <Button
           variant="link"
           label="Favourites"

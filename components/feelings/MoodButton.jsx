@@ -8,12 +8,12 @@ import { mergeClassNames } from '@/lib/classNames';
 
 /** One of five equal columns in a row. It takes the props of Touchable. */
 export function MoodButton({ mood, className, ...props }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Touchable className={mergeClassNames('flex-1 items-center gap-1', className)} {...props}>
-      <MoodIcon mood={mood} size={isCompact ? 42 : 52} />
+      <MoodIcon mood={mood} size={isCompactLayout ? 42 : 52} />
       <Text
-        variant={isCompact ? 'footnote' : 'caption'}
+        variant={isCompactLayout ? 'footnote' : 'caption'}
         weight="medium"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}

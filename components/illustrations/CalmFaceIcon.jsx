@@ -1,6 +1,6 @@
 import Svg, { Circle } from 'react-native-svg';
 
-import { INK, TEAL } from '@/components/illustrations/palette';
+import { NEAR_BLACK, TEAL } from '@/components/illustrations/palette';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 /** Decorative face with closed eyes, for the centre of the breathing circle. */
@@ -12,7 +12,7 @@ export function CalmFaceIcon({ size }) {
       <Circle cx={37} cy={28} r={3} fill={TEAL.pale} opacity={0.7} />
       <Stroke
         d="M12.5 21.5q3.5 3.5 7 0M28.5 21.5q3.5 3.5 7 0M20 30q4 3.5 8 0"
-        color={INK}
+        color={NEAR_BLACK}
         width={1.7}
       />
     </Svg>

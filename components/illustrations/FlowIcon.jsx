@@ -17,7 +17,12 @@ export function FlowIcon({ flow, color, size }) {
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-12 -12 24 24">
-      <Stroke d={DROP_PATH} color={color} width={1.5} dashArray={hasFlow ? undefined : '1.5 3'} />
+      <Stroke
+        d={DROP_PATH}
+        color={color}
+        width={1.5}
+        strokeDasharray={hasFlow ? undefined : '1.5 3'}
+      />
       {hasFlow && <Path d={FILL_PATHS[flow]} fill={color} />}
     </Svg>
   );

@@ -1,7 +1,7 @@
 // Illustration colours are the same in the light and dark themes.
 
 export const WHITE = '#FFFFFF';
-export const INK = '#23203A';
+export const NEAR_BLACK = '#23203A';
 
 export const BLUE = { pale: '#BBD8FF', light: '#7FB2F8', base: '#3D86F0', dark: '#17499E' };
 export const TEAL = { pale: '#BFE3E3', light: '#6CC7C3', base: '#1F9C9C', dark: '#136B6B' };

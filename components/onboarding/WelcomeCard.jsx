@@ -35,7 +35,7 @@ function ScenePanel({ name, hue, height }) {
 
 export function WelcomeCard({ scene, title, message }) {
   const { width, height } = useWindowDimensions();
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   const illustrationHeight = getIllustrationHeight(height);
 
   return (
@@ -45,10 +45,10 @@ export function WelcomeCard({ scene, title, message }) {
       ) : (
         <PortraitCollage width={width - 2 * HORIZONTAL_PADDING} height={illustrationHeight} />
       )}
-      <Heading level={1} variant={isCompact ? 'heading' : 'display'} className="mb-3 mt-6">
+      <Heading level={1} variant={isCompactLayout ? 'heading' : 'display'} className="mb-3 mt-6">
         {title}
       </Heading>
-      <Text variant={isCompact ? 'body' : 'reading'} color="muted-foreground">
+      <Text variant={isCompactLayout ? 'body' : 'reading'} color="muted-foreground">
         {message}
       </Text>
     </ScrollView>

@@ -8,7 +8,7 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { formatCount } from '@/lib/format';
 
 export function QuestionCountCard({ unaskedCount }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   const hasUnasked = unaskedCount > 0;
 
   return (
@@ -23,7 +23,7 @@ export function QuestionCountCard({ unaskedCount }) {
             : 'Add another whenever you like.'}
         </Text>
       </View>
-      {!isCompact && <Scene name="questions" height={80} />}
+      {!isCompactLayout && <Scene name="questions" height={80} />}
     </Card>
   );
 }

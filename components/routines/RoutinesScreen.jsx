@@ -18,10 +18,10 @@ import { filterItemsByKind } from '@/lib/routines';
 const KIND_OPTIONS = Object.entries(ROUTINE_LABELS).map(([value, label]) => ({ value, label }));
 
 function KindPicker(props) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View className="px-4 pb-2.5">
-      {isCompact ? (
+      {isCompactLayout ? (
         <ChipBar label="Routine" labels={ROUTINE_LABELS} {...props} />
       ) : (
         <SegmentedControl label="Routine" options={KIND_OPTIONS} {...props} />

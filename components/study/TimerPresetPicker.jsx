@@ -7,14 +7,14 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { mergeClassNames } from '@/lib/classNames';
 
 function PresetButton({ minutes, isSelected, ...props }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       className={mergeClassNames(
         'items-center rounded-b-xl rounded-t-[25px] px-1 pb-2 pt-3',
-        !isCompact && 'min-w-[51px]',
+        !isCompactLayout && 'min-w-[51px]',
         isSelected ? 'bg-primary' : 'bg-background',
       )}
       {...props}

@@ -51,7 +51,7 @@ function DayButton({ date, taskCount, isToday }) {
 
 /** `dailyTaskCounts` is `[{ date, taskCount }]`, starting with today. */
 export function UpcomingTasksCard({ dailyTaskCounts }) {
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   const totalCount = dailyTaskCounts.reduce((sum, { taskCount }) => sum + taskCount, 0);
 
   return (
@@ -66,7 +66,7 @@ export function UpcomingTasksCard({ dailyTaskCounts }) {
             Tap a day to add a task
           </Text>
         </View>
-        {!isCompact && <Scene name="planner" height={72} />}
+        {!isCompactLayout && <Scene name="planner" height={72} />}
       </View>
       <ScrollView
         horizontal

@@ -12,7 +12,7 @@ import { mergeClassNames } from '@/lib/classNames';
 
 function FlowOption({ flow, isSelected, onPress }) {
   const colors = useThemeColors();
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Touchable
       role="radio"
@@ -20,7 +20,7 @@ function FlowOption({ flow, isSelected, onPress }) {
       onPress={onPress}
       className={mergeClassNames(
         'grow items-center gap-1 rounded-card px-0.5 py-3',
-        isCompact ? 'min-w-[30%]' : 'min-w-[18%]',
+        isCompactLayout ? 'min-w-[30%]' : 'min-w-[18%]',
         isSelected ? 'bg-purple' : 'bg-card',
       )}
     >

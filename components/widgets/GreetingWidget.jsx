@@ -25,24 +25,24 @@ function formatGreeting(timeOfDay, nickname) {
 export function GreetingWidget({ character }) {
   const today = useCurrentDate();
   const timeOfDay = useTimeOfDay();
-  const isCompact = useIsCompactLayout();
+  const isCompactLayout = useIsCompactLayout();
   const affirmation = <Text className="mt-2">“{getAffirmationForDate(today).text}”</Text>;
 
   return (
     <GradientCard hues={['blue', 'purple']}>
       <View className="flex-row items-center gap-4">
-        <CharacterPortrait character={character} width={isCompact ? 64 : 100} />
+        <CharacterPortrait character={character} width={isCompactLayout ? 64 : 100} />
         <View className="flex-1 gap-0.5">
           <Text variant="caption" color="muted-foreground">
             {formatFullDate(today, today)}
           </Text>
-          <Heading variant={isCompact ? 'heading' : 'title'}>
+          <Heading variant={isCompactLayout ? 'heading' : 'title'}>
             {formatGreeting(timeOfDay, character.nickname)}
           </Heading>
-          {!isCompact && affirmation}
+          {!isCompactLayout && affirmation}
         </View>
       </View>
-      {isCompact && affirmation}
+      {isCompactLayout && affirmation}
     </GradientCard>
   );
 }

@@ -8,7 +8,7 @@ import { OUTFIT_COMPONENTS } from '@/components/illustrations/character/outfits/
 import {
   ACCESSORIES,
   DEFAULT_CHARACTER,
-  HAIR_COLOURS,
+  HAIR_COLORS,
   HAIR_STYLES,
   OUTFITS,
   SKIN_TONES,
@@ -17,7 +17,7 @@ import {
 const VIEW_BOX_WIDTH = 200;
 const VIEW_BOX_HEIGHT = 240;
 const ARCH_PATH = 'M0 100a100 100 0 0 1 200 0v124q0 16-16 16H16q-16 0-16-16z';
-const DEFAULT_BACKGROUND_COLOUR = '#B9D4FF';
+const DEFAULT_BACKGROUND_COLOR = '#B9D4FF';
 
 export const PORTRAIT_ASPECT_RATIO = VIEW_BOX_WIDTH / VIEW_BOX_HEIGHT;
 
@@ -34,14 +34,14 @@ function findOption(options, id, defaultId) {
 export function CharacterPortrait({
   character,
   width,
-  backgroundColor = DEFAULT_BACKGROUND_COLOUR,
+  backgroundColor = DEFAULT_BACKGROUND_COLOR,
 }) {
   // Clip path ids must be unique across mounted screens, and url() rejects some useId characters.
   const clipPathId = `arch-${useId().replace(/[^a-zA-Z0-9]/g, '')}`;
 
   const skinTone = findOption(SKIN_TONES, character.skinTone, DEFAULT_CHARACTER.skinTone);
   const hairStyle = findOption(HAIR_STYLES, character.hairStyle, DEFAULT_CHARACTER.hairStyle);
-  const hairColour = findOption(HAIR_COLOURS, character.hairColour, DEFAULT_CHARACTER.hairColour);
+  const hairColor = findOption(HAIR_COLORS, character.hairColour, DEFAULT_CHARACTER.hairColour);
   const outfit = findOption(OUTFITS, character.outfit, DEFAULT_CHARACTER.outfit);
   const accessory = findOption(ACCESSORIES, character.accessory, DEFAULT_CHARACTER.accessory);
 
@@ -64,11 +64,11 @@ export function CharacterPortrait({
       </Defs>
       <Path d={ARCH_PATH} fill={backgroundColor} />
       <G clipPath={`url(#${clipPathId})`}>
-        {BackHair && <BackHair palette={hairColour} />}
-        <Outfit palette={outfit} neckColour={skinTone.shadeColour} />
-        {ShoulderHair && <ShoulderHair palette={hairColour} />}
+        {BackHair && <BackHair palette={hairColor} />}
+        <Outfit palette={outfit} neckColor={skinTone.shadeColor} />
+        {ShoulderHair && <ShoulderHair palette={hairColor} />}
         <Face palette={skinTone} />
-        <FrontHair palette={hairColour} />
+        <FrontHair palette={hairColor} />
         {Accessory && (
           <Accessory ornamentTransform={ornamentTransform} areEarsCovered={areEarsCovered} />
         )}

@@ -1,10 +1,10 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
-const EYE_CENTRES = [
+const EYE_CENTERS = [
   [82, 118],
   [118, 118],
 ];
@@ -22,7 +22,7 @@ const FACE_PATHS = {
   ),
   eyeWhites:
     'M74.5 119c0-8.5 13.5-9 13.5 0 0 6-13.5 6-13.5 0zM112 119c0-9 13.5-8.5 13.5 0 0 6-13.5 6-13.5 0z',
-  irises: buildEllipsesPath(EYE_CENTRES, 5.2, 6),
+  irises: buildEllipsesPath(EYE_CENTERS, 5.2, 6),
   eyeHighlights: buildEllipsesPath(
     [
       [83.6, 116],
@@ -41,17 +41,17 @@ const FACE_PATHS = {
 export function Face({ palette }) {
   return (
     <>
-      <Path d={FACE_PATHS.ears} fill={palette.shadeColour} />
-      <Path d={FACE_PATHS.head} fill={palette.colour} />
+      <Path d={FACE_PATHS.ears} fill={palette.shadeColor} />
+      <Path d={FACE_PATHS.head} fill={palette.color} />
       <Path d={FACE_PATHS.cheeks} fill="#F0605A" fillOpacity={0.22} />
-      <Path d={FACE_PATHS.eyeWhites} fill={ACCENT_COLOURS.cream} />
+      <Path d={FACE_PATHS.eyeWhites} fill={ACCENT_COLORS.cream} />
       <Path d={FACE_PATHS.irises} fill="#21161A" />
-      <Path d={FACE_PATHS.eyeHighlights} fill={ACCENT_COLOURS.white} />
-      <Stroke d={FACE_PATHS.eyebrows} colour={palette.eyebrowColour} width={3} />
-      <Stroke d={FACE_PATHS.nose} colour={palette.noseColour} width={2.6} />
+      <Path d={FACE_PATHS.eyeHighlights} fill={ACCENT_COLORS.white} />
+      <Stroke d={FACE_PATHS.eyebrows} color={palette.eyebrowColor} width={3} />
+      <Stroke d={FACE_PATHS.nose} color={palette.noseColor} width={2.6} />
       <Path d={FACE_PATHS.mouth} fill="#822A35" />
       <Path d={FACE_PATHS.tongue} fill="#B8505A" />
-      <Path d={FACE_PATHS.teeth} fill={ACCENT_COLOURS.white} />
+      <Path d={FACE_PATHS.teeth} fill={ACCENT_COLORS.white} />
     </>
   );
 }

@@ -1,8 +1,8 @@
-/** Returns path data with one ellipse per [x, y] in `centres`, so one element draws them all. */
-export function buildEllipsesPath(centres, radiusX, radiusY = radiusX) {
+/** Returns path data with one ellipse per [x, y] in `centers`, so one element draws them all. */
+export function buildEllipsesPath(centers, radiusX, radiusY = radiusX) {
   const arc = `a${radiusX} ${radiusY} 0 0 1`;
   const diameter = 2 * radiusX;
-  return centres
+  return centers
     .map(([x, y]) => `M${x - radiusX} ${y}${arc} ${diameter} 0${arc} ${-diameter} 0z`)
     .join('');
 }

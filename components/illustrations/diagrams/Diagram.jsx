@@ -25,9 +25,7 @@ export function Diagram({ diagramId }) {
 
   return (
     <View className="gap-2">
-      <Text variant="body" weight="semibold">
-        {title}
-      </Text>
+      <Text weight="semibold">{title}</Text>
       <View
         accessible
         role="img"

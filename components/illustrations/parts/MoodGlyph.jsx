@@ -1,6 +1,6 @@
 import { Circle, G, Path } from 'react-native-svg';
 
-import { INK, MOOD_COLORS } from '@/components/illustrations/palette';
+import { MOOD_COLORS, NEAR_BLACK } from '@/components/illustrations/palette';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const EXPRESSIONS = {
@@ -22,9 +22,9 @@ export function MoodGlyph({ mood, transform }) {
   return (
     <G transform={transform}>
       <Circle cx={24} cy={24} r={24} fill={MOOD_COLORS[mood]} />
-      <Stroke d={eyes} color={INK} width={2.4} />
-      <Stroke d={mouth} color={INK} width={2.4} />
-      {isMouthOpen && <Path d={mouth} fill={INK} />}
+      <Stroke d={eyes} color={NEAR_BLACK} width={2.4} />
+      <Stroke d={mouth} color={NEAR_BLACK} width={2.4} />
+      {isMouthOpen && <Path d={mouth} fill={NEAR_BLACK} />}
     </G>
   );
 }

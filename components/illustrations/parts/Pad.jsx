@@ -13,7 +13,7 @@ export function Pad({ wingColor = WHITE, transform }) {
         d="M-6-16a6 6 0 0 1 12 0v32a6 6 0 0 1-12 0z"
         color={PURPLE.light}
         width={1.5}
-        dashArray="2 3.65"
+        strokeDasharray="2 3.65"
       />
     </G>
   );

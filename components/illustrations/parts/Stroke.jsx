@@ -1,16 +1,15 @@
 import { Path } from 'react-native-svg';
 
-/** Unfilled path with round caps and joins. */
-export function Stroke({ d, color, width, dashArray }) {
+/** Unfilled path with round caps and joins. Other props go to Path. */
+export function Stroke({ color, width, ...pathProps }) {
   return (
     <Path
-      d={d}
       fill="none"
       stroke={color}
       strokeWidth={width}
-      strokeDasharray={dashArray}
       strokeLinecap="round"
       strokeLinejoin="round"
+      {...pathProps}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { Circle, G, Path } from 'react-native-svg';
 
-import { AMBER, GREEN, INK, ORANGE } from '@/components/illustrations/palette';
+import { AMBER, GREEN, NEAR_BLACK, ORANGE } from '@/components/illustrations/palette';
 import { Sparkle } from '@/components/illustrations/parts/Sparkle';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
@@ -14,11 +14,11 @@ export function SunriseScene() {
         width={3.5}
       />
       <Circle cx={80} cy={63} r={22} fill={AMBER.base} />
-      <Circle cx={72} cy={58} r={2} fill={INK} />
-      <Circle cx={88} cy={58} r={2} fill={INK} />
+      <Circle cx={72} cy={58} r={2} fill={NEAR_BLACK} />
+      <Circle cx={88} cy={58} r={2} fill={NEAR_BLACK} />
       <Circle cx={67} cy={65} r={3.2} fill={ORANGE.base} opacity={0.6} />
       <Circle cx={93} cy={65} r={3.2} fill={ORANGE.base} opacity={0.6} />
-      <Stroke d="M74.5 65q5.5 5.5 11 0" color={INK} width={2} />
+      <Stroke d="M74.5 65q5.5 5.5 11 0" color={NEAR_BLACK} width={2} />
       <Path d="M58 100q26-28 64-22v22z" fill={GREEN.light} />
       <Path d="M38 100V80q38-7 66 20z" fill={GREEN.base} />
       <Sparkle x={131} y={34} radius={7} color={ORANGE.base} />

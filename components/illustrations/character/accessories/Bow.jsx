@@ -1,8 +1,8 @@
 import { G, Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   loops: 'M0 0c-10-14-20-15-20 0s10 14 20 0c10-14 20-15 20 0S10 14 0 0z',
@@ -13,9 +13,9 @@ const PATHS = {
 export function Bow({ ornamentTransform }) {
   return (
     <G transform={ornamentTransform}>
-      <Path d={PATHS.loops} fill={ACCENT_COLOURS.mint} />
-      <Stroke d={PATHS.creases} colour={ACCENT_COLOURS.teal} width={2} />
-      <Path d={PATHS.knot} fill={ACCENT_COLOURS.teal} />
+      <Path d={PATHS.loops} fill={ACCENT_COLORS.mint} />
+      <Stroke d={PATHS.creases} color={ACCENT_COLORS.teal} width={2} />
+      <Path d={PATHS.knot} fill={ACCENT_COLORS.teal} />
     </G>
   );
 }

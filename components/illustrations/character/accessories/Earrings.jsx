@@ -1,8 +1,9 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { MirroredPair, Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   hoop: buildEllipsesPath([[53, 135]], 5.5, 6.5),
@@ -12,8 +13,8 @@ const PATHS = {
 export function Earrings() {
   return (
     <MirroredPair>
-      <Stroke d={PATHS.hoop} colour={ACCENT_COLOURS.amber} width={3.2} />
-      <Path d={PATHS.bead} fill={ACCENT_COLOURS.teal} />
+      <Stroke d={PATHS.hoop} color={ACCENT_COLORS.amber} width={3.2} />
+      <Path d={PATHS.bead} fill={ACCENT_COLORS.teal} />
     </MirroredPair>
   );
 }

@@ -1,6 +1,6 @@
 import { G, Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
 
 const PATHS = {
@@ -15,15 +15,15 @@ const PATHS = {
     ],
     5.6,
   ),
-  centre: buildEllipsesPath([[0, 0]], 4.5),
+  center: buildEllipsesPath([[0, 0]], 4.5),
 };
 
 export function Flower({ ornamentTransform }) {
   return (
     <G transform={ornamentTransform}>
-      <Path d={PATHS.leaves} fill={ACCENT_COLOURS.teal} />
-      <Path d={PATHS.petals} fill={ACCENT_COLOURS.white} />
-      <Path d={PATHS.centre} fill={ACCENT_COLOURS.amber} />
+      <Path d={PATHS.leaves} fill={ACCENT_COLORS.teal} />
+      <Path d={PATHS.petals} fill={ACCENT_COLORS.white} />
+      <Path d={PATHS.center} fill={ACCENT_COLORS.amber} />
     </G>
   );
 }

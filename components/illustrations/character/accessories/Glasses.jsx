@@ -1,8 +1,8 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   lenses: buildEllipsesPath(
@@ -21,12 +21,12 @@ export function Glasses() {
     <>
       <Path
         d={PATHS.lenses}
-        fill={ACCENT_COLOURS.white}
+        fill={ACCENT_COLORS.white}
         fillOpacity={0.1}
-        stroke={ACCENT_COLOURS.teal}
+        stroke={ACCENT_COLORS.teal}
         strokeWidth={3}
       />
-      <Stroke d={PATHS.bridgeAndArms} colour={ACCENT_COLOURS.teal} width={3} />
+      <Stroke d={PATHS.bridgeAndArms} color={ACCENT_COLORS.teal} width={3} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
 
 const PATHS = {
@@ -20,8 +20,8 @@ const PATHS = {
 export function Headband() {
   return (
     <>
-      <Path d={PATHS.band} fill={ACCENT_COLOURS.mint} />
-      <Path d={PATHS.spots} fill={ACCENT_COLOURS.white} />
+      <Path d={PATHS.band} fill={ACCENT_COLORS.mint} />
+      <Path d={PATHS.spots} fill={ACCENT_COLORS.white} />
     </>
   );
 }

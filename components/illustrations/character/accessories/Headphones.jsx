@@ -1,7 +1,8 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
-import { MirroredPair, Stroke } from '@/components/illustrations/character/Primitives';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   band: 'M50 110C40 33 160 33 150 110',
@@ -12,10 +13,10 @@ const PATHS = {
 export function Headphones() {
   return (
     <>
-      <Stroke d={PATHS.band} colour={ACCENT_COLOURS.teal} width={7} />
+      <Stroke d={PATHS.band} color={ACCENT_COLORS.teal} width={7} />
       <MirroredPair>
-        <Path d={PATHS.earCup} fill={ACCENT_COLOURS.mint} />
-        <Stroke d={PATHS.cushion} colour={ACCENT_COLOURS.teal} width={9} />
+        <Path d={PATHS.earCup} fill={ACCENT_COLORS.mint} />
+        <Stroke d={PATHS.cushion} color={ACCENT_COLORS.teal} width={9} />
       </MirroredPair>
     </>
   );

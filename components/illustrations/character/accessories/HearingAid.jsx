@@ -1,8 +1,9 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { MirroredPair, Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   casing: 'M51 109q-8 5-4 17',
@@ -14,18 +15,18 @@ const PATHS = {
 
 /** When `areEarsCovered` is true, the casing is clipped to the outside of the scarf. */
 export function HearingAid({ areEarsCovered }) {
-  const casingColour = areEarsCovered ? ACCENT_COLOURS.mint : ACCENT_COLOURS.teal;
+  const casingColor = areEarsCovered ? ACCENT_COLORS.mint : ACCENT_COLORS.teal;
 
   return (
     <MirroredPair>
-      <Stroke d={PATHS.casing} colour={casingColour} width={6.5} />
-      <Stroke d={PATHS.button} colour={ACCENT_COLOURS.white} width={2.6} />
+      <Stroke d={PATHS.casing} color={casingColor} width={6.5} />
+      <Stroke d={PATHS.button} color={ACCENT_COLORS.white} width={2.6} />
       {areEarsCovered ? (
-        <Stroke d={PATHS.scarfClip} colour={ACCENT_COLOURS.white} width={4} />
+        <Stroke d={PATHS.scarfClip} color={ACCENT_COLORS.white} width={4} />
       ) : (
         <>
-          <Stroke d={PATHS.tube} colour={ACCENT_COLOURS.white} width={1.8} />
-          <Path d={PATHS.earmould} fill={ACCENT_COLOURS.mint} />
+          <Stroke d={PATHS.tube} color={ACCENT_COLORS.white} width={1.8} />
+          <Path d={PATHS.earmould} fill={ACCENT_COLORS.mint} />
         </>
       )}
     </MirroredPair>

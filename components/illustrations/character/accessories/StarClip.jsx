@@ -1,7 +1,7 @@
 import { G, Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   slide: 'M-13 0h28',
@@ -11,11 +11,11 @@ const PATHS = {
 export function StarClip({ ornamentTransform }) {
   return (
     <G transform={ornamentTransform}>
-      <Stroke d={PATHS.slide} colour={ACCENT_COLOURS.teal} width={5} />
+      <Stroke d={PATHS.slide} color={ACCENT_COLORS.teal} width={5} />
       <Path
         d={PATHS.star}
-        fill={ACCENT_COLOURS.mint}
-        stroke={ACCENT_COLOURS.mint}
+        fill={ACCENT_COLORS.mint}
+        stroke={ACCENT_COLORS.mint}
         strokeWidth={3}
         strokeLinejoin="round"
       />

@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   lenses: 'M67 111h28v8c0 16-28 16-28 0zM105 111h28v8c0 16-28 16-28 0z',
@@ -14,13 +14,13 @@ export function Sunglasses() {
     <>
       <Path
         d={PATHS.lenses}
-        fill={ACCENT_COLOURS.charcoal}
-        stroke={ACCENT_COLOURS.coral}
+        fill={ACCENT_COLORS.charcoal}
+        stroke={ACCENT_COLORS.coral}
         strokeWidth={3.4}
         strokeLinejoin="round"
       />
-      <Stroke d={PATHS.bridgeAndArms} colour={ACCENT_COLOURS.coral} width={3.4} />
-      <Stroke d={PATHS.reflections} colour={ACCENT_COLOURS.white} width={2.2} strokeOpacity={0.6} />
+      <Stroke d={PATHS.bridgeAndArms} color={ACCENT_COLORS.coral} width={3.4} />
+      <Stroke d={PATHS.reflections} color={ACCENT_COLORS.white} width={2.2} strokeOpacity={0.6} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import {
   buildEllipsesPath,
   buildScallopedPath,
 } from '@/components/illustrations/character/pathData';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   back: buildScallopedPath([100, 95], 62, 19),
@@ -18,8 +18,8 @@ const PATHS = {
 export function AfroBack({ palette }) {
   return (
     <>
-      <Path d={PATHS.back} fill={palette.colour} />
-      <Path d={PATHS.nape} fill={palette.shadeColour} />
+      <Path d={PATHS.back} fill={palette.color} />
+      <Path d={PATHS.nape} fill={palette.shadeColor} />
     </>
   );
 }
@@ -27,8 +27,8 @@ export function AfroBack({ palette }) {
 export function AfroFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
-      <Stroke d={PATHS.coils} colour={palette.highlightColour} width={2.4} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
+      <Stroke d={PATHS.coils} color={palette.highlightColor} width={2.4} />
     </>
   );
 }

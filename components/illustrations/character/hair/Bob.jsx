@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
 import { Fringe } from '@/components/illustrations/character/hair/Fringe';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   back: 'M100 48c-36 0-56 26-56 62 0 14-2 26-3 36-1 13 9 20 22 20h74c13 0 23-7 22-20-1-10-3-22-3-36 0-36-20-62-56-62z',
@@ -13,8 +13,8 @@ const PATHS = {
 export function BobBack({ palette }) {
   return (
     <>
-      <Path d={PATHS.back} fill={palette.colour} />
-      <Path d={PATHS.nape} fill={palette.shadeColour} />
+      <Path d={PATHS.back} fill={palette.color} />
+      <Path d={PATHS.nape} fill={palette.shadeColor} />
     </>
   );
 }
@@ -22,8 +22,8 @@ export function BobBack({ palette }) {
 export function BobFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
-      <Stroke d={PATHS.highlight} colour={palette.highlightColour} width={3} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
+      <Stroke d={PATHS.highlight} color={palette.highlightColor} width={3} />
     </>
   );
 }

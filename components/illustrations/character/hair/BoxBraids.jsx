@@ -1,9 +1,10 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { Fringe } from '@/components/illustrations/character/hair/Fringe';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { MirroredPair, Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   back: 'M100 49c-36 0-54 23-56 59l-7 82h126l-7-82c-2-36-20-59-56-59z',
@@ -23,21 +24,21 @@ const PATHS = {
 };
 
 export function BoxBraidsBack({ palette }) {
-  return <Path d={PATHS.back} fill={palette.shadeColour} />;
+  return <Path d={PATHS.back} fill={palette.shadeColor} />;
 }
 
 export function BoxBraidsShoulders({ palette }) {
   return (
     <MirroredPair>
-      <Stroke d={PATHS.braids} colour={palette.colour} width={9} />
+      <Stroke d={PATHS.braids} color={palette.color} width={9} />
       <Stroke
         d={PATHS.braids}
-        colour={palette.highlightColour}
+        color={palette.highlightColor}
         width={5}
         strokeDasharray="1.6 4.4"
         strokeLinecap="butt"
       />
-      <Path d={PATHS.beads} fill={ACCENT_COLOURS.cream} />
+      <Path d={PATHS.beads} fill={ACCENT_COLORS.cream} />
     </MirroredPair>
   );
 }
@@ -45,11 +46,11 @@ export function BoxBraidsShoulders({ palette }) {
 export function BoxBraidsFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
       <MirroredPair>
         <Stroke
           d={PATHS.crownBraids}
-          colour={palette.highlightColour}
+          color={palette.highlightColor}
           width={5}
           strokeDasharray="1.6 4.4"
           strokeLinecap="butt"

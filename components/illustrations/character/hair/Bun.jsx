@@ -1,9 +1,9 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { Fringe } from '@/components/illustrations/character/hair/Fringe';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   bun: buildEllipsesPath([[100, 38]], 23, 20),
@@ -16,9 +16,9 @@ const PATHS = {
 export function BunBack({ palette }) {
   return (
     <>
-      <Path d={PATHS.bun} fill={palette.colour} />
-      <Stroke d={PATHS.bunHighlight} colour={palette.highlightColour} width={3} />
-      <Stroke d={PATHS.hairTie} colour={ACCENT_COLOURS.coral} width={7} />
+      <Path d={PATHS.bun} fill={palette.color} />
+      <Stroke d={PATHS.bunHighlight} color={palette.highlightColor} width={3} />
+      <Stroke d={PATHS.hairTie} color={ACCENT_COLORS.coral} width={7} />
     </>
   );
 }
@@ -26,8 +26,8 @@ export function BunBack({ palette }) {
 export function BunFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
-      <Stroke d={PATHS.highlight} colour={palette.highlightColour} width={3} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
+      <Stroke d={PATHS.highlight} color={palette.highlightColor} width={3} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
 import { Fringe } from '@/components/illustrations/character/hair/Fringe';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   back: 'M100 46a19 19 0 0 0-29 6 18 18 0 0 0-21 22 18 18 0 0 0-10 28 17 17 0 0 0-5 28 17 17 0 0 0 2 28 17 17 0 0 0 21 19 18 18 0 0 0 26 4h32a18 18 0 0 0 26-4 17 17 0 0 0 21-19 17 17 0 0 0 2-28 17 17 0 0 0-5-28 18 18 0 0 0-10-28 18 18 0 0 0-21-22 19 19 0 0 0-29-6z',
@@ -15,8 +15,8 @@ const PATHS = {
 export function CurlyBack({ palette }) {
   return (
     <>
-      <Path d={PATHS.back} fill={palette.colour} />
-      <Path d={PATHS.nape} fill={palette.shadeColour} />
+      <Path d={PATHS.back} fill={palette.color} />
+      <Path d={PATHS.nape} fill={palette.shadeColor} />
     </>
   );
 }
@@ -24,8 +24,8 @@ export function CurlyBack({ palette }) {
 export function CurlyFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
-      <Stroke d={PATHS.curls} colour={palette.highlightColour} width={2.2} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
+      <Stroke d={PATHS.curls} color={palette.highlightColor} width={2.2} />
     </>
   );
 }

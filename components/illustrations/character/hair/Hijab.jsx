@@ -1,6 +1,6 @@
 import { Path } from 'react-native-svg';
 
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   drape: 'M50 146c2 22-4 34-7 46 16 12 38 17 60 16 22-1 42-7 54-16-3-12-9-24-7-46l-50 17z',
@@ -10,15 +10,15 @@ const PATHS = {
 };
 
 export function HijabShoulders({ palette }) {
-  return <Path d={PATHS.drape} fill={palette.scarfShadeColour} />;
+  return <Path d={PATHS.drape} fill={palette.scarfShadeColor} />;
 }
 
 export function HijabFront({ palette }) {
   return (
     <>
-      <Path d={PATHS.undercap} fill={palette.scarfShadeColour} />
-      <Path d={PATHS.wrap} fill={palette.scarfColour} fillRule="evenodd" />
-      <Stroke d={PATHS.folds} colour={palette.scarfShadeColour} width={3} />
+      <Path d={PATHS.undercap} fill={palette.scarfShadeColor} />
+      <Path d={PATHS.wrap} fill={palette.scarfColor} fillRule="evenodd" />
+      <Stroke d={PATHS.folds} color={palette.scarfShadeColor} width={3} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { Path } from 'react-native-svg';
 
 import { Fringe } from '@/components/illustrations/character/hair/Fringe';
-import { MirroredPair, Stroke } from '@/components/illustrations/character/Primitives';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   back: 'M100 50c-42 0-57 24-61 58l-3 26 10 26h108l10-26-3-26c-4-34-19-58-61-58z',
@@ -17,14 +18,14 @@ const PATHS = {
 };
 
 export function LocsBack({ palette }) {
-  return <Path d={PATHS.back} fill={palette.shadeColour} />;
+  return <Path d={PATHS.back} fill={palette.shadeColor} />;
 }
 
 export function LocsShoulders({ palette }) {
   return (
     <MirroredPair>
-      <Stroke d={PATHS.sideLocs} colour={palette.colour} width={10} />
-      <Stroke d={PATHS.sideTexture} colour={palette.highlightColour} width={1.8} />
+      <Stroke d={PATHS.sideLocs} color={palette.color} width={10} />
+      <Stroke d={PATHS.sideTexture} color={palette.highlightColor} width={1.8} />
     </MirroredPair>
   );
 }
@@ -32,10 +33,10 @@ export function LocsShoulders({ palette }) {
 export function LocsFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
-      <Stroke d={PATHS.frontLocs} colour={palette.colour} width={10.5} />
-      <Stroke d={PATHS.frontGrooves} colour={palette.shadeColour} width={1.8} />
-      <Stroke d={PATHS.frontTexture} colour={palette.highlightColour} width={1.8} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
+      <Stroke d={PATHS.frontLocs} color={palette.color} width={10.5} />
+      <Stroke d={PATHS.frontGrooves} color={palette.shadeColor} width={1.8} />
+      <Stroke d={PATHS.frontTexture} color={palette.highlightColor} width={1.8} />
     </>
   );
 }

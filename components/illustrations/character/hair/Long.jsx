@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
 import { Fringe } from '@/components/illustrations/character/hair/Fringe';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   back: 'M100 48c-36 0-55 26-55 60 0 22-10 34-10 56 0 20 14 34 34 34h62c20 0 34-14 34-34 0-22-10-34-10-56 0-34-19-60-55-60z',
@@ -13,8 +13,8 @@ const PATHS = {
 export function LongBack({ palette }) {
   return (
     <>
-      <Path d={PATHS.back} fill={palette.colour} />
-      <Path d={PATHS.nape} fill={palette.shadeColour} />
+      <Path d={PATHS.back} fill={palette.color} />
+      <Path d={PATHS.nape} fill={palette.shadeColor} />
     </>
   );
 }
@@ -22,8 +22,8 @@ export function LongBack({ palette }) {
 export function LongFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
-      <Stroke d={PATHS.highlight} colour={palette.highlightColour} width={3} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
+      <Stroke d={PATHS.highlight} color={palette.highlightColor} width={3} />
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { Fringe } from '@/components/illustrations/character/hair/Fringe';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { MirroredPair, Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   back: buildEllipsesPath([[100, 102]], 50, 52),
@@ -26,16 +27,16 @@ const PATHS = {
 };
 
 export function PlaitsBack({ palette }) {
-  return <Path d={PATHS.back} fill={palette.colour} />;
+  return <Path d={PATHS.back} fill={palette.color} />;
 }
 
 export function PlaitsShoulders({ palette }) {
   return (
     <MirroredPair>
-      <Path d={PATHS.plait} fill={palette.colour} />
-      <Path d={PATHS.plaitTip} fill={palette.colour} />
-      <Stroke d={PATHS.weave} colour={palette.highlightColour} width={1.8} />
-      <Stroke d={PATHS.hairTie} colour={ACCENT_COLOURS.coral} width={6} />
+      <Path d={PATHS.plait} fill={palette.color} />
+      <Path d={PATHS.plaitTip} fill={palette.color} />
+      <Stroke d={PATHS.weave} color={palette.highlightColor} width={1.8} />
+      <Stroke d={PATHS.hairTie} color={ACCENT_COLORS.coral} width={6} />
     </MirroredPair>
   );
 }
@@ -43,8 +44,8 @@ export function PlaitsShoulders({ palette }) {
 export function PlaitsFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
-      <Stroke d={PATHS.highlight} colour={palette.highlightColour} width={3} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
+      <Stroke d={PATHS.highlight} color={palette.highlightColor} width={3} />
     </>
   );
 }

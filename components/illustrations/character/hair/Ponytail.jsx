@@ -1,8 +1,8 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { Fringe } from '@/components/illustrations/character/hair/Fringe';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   tail: 'M120 56c4-22 40-24 50 6 8 24-2 42 2 62 3 16-4 32-20 40 4-14-4-24-6-40z',
@@ -15,9 +15,9 @@ const PATHS = {
 export function PonytailBack({ palette }) {
   return (
     <>
-      <Path d={PATHS.tail} fill={palette.colour} />
-      <Stroke d={PATHS.tailHighlight} colour={palette.highlightColour} width={3} />
-      <Stroke d={PATHS.hairTie} colour={ACCENT_COLOURS.coral} width={8} />
+      <Path d={PATHS.tail} fill={palette.color} />
+      <Stroke d={PATHS.tailHighlight} color={palette.highlightColor} width={3} />
+      <Stroke d={PATHS.hairTie} color={ACCENT_COLORS.coral} width={8} />
     </>
   );
 }
@@ -25,8 +25,8 @@ export function PonytailBack({ palette }) {
 export function PonytailFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
-      <Stroke d={PATHS.highlight} colour={palette.highlightColour} width={3} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
+      <Stroke d={PATHS.highlight} color={palette.highlightColor} width={3} />
     </>
   );
 }

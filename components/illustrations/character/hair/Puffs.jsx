@@ -1,9 +1,10 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { Fringe } from '@/components/illustrations/character/hair/Fringe';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { buildScallopedPath } from '@/components/illustrations/character/pathData';
-import { MirroredPair, Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   puff: buildScallopedPath([54, 62], 24, 11),
@@ -14,7 +15,7 @@ const PATHS = {
 export function PuffsBack({ palette }) {
   return (
     <MirroredPair>
-      <Path d={PATHS.puff} fill={palette.colour} />
+      <Path d={PATHS.puff} fill={palette.color} />
     </MirroredPair>
   );
 }
@@ -22,9 +23,9 @@ export function PuffsBack({ palette }) {
 export function PuffsFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
       <MirroredPair>
-        <Stroke d={PATHS.hairTie} colour={ACCENT_COLOURS.coral} width={6} />
+        <Stroke d={PATHS.hairTie} color={ACCENT_COLORS.coral} width={6} />
       </MirroredPair>
     </>
   );

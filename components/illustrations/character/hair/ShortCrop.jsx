@@ -1,5 +1,5 @@
 import { Fringe } from '@/components/illustrations/character/hair/Fringe';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   fringe:
@@ -10,8 +10,8 @@ const PATHS = {
 export function ShortCropFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} colour={palette.colour} />
-      <Stroke d={PATHS.highlight} colour={palette.highlightColour} width={2.8} />
+      <Fringe d={PATHS.fringe} color={palette.color} />
+      <Stroke d={PATHS.highlight} color={palette.highlightColor} width={2.8} />
     </>
   );
 }

@@ -20,7 +20,7 @@ import { PuffsBack, PuffsFront } from '@/components/illustrations/character/hair
 import { ShortCropFront } from '@/components/illustrations/character/hair/ShortCrop';
 
 /**
- * Layers by HAIR_STYLES id. Each component takes `palette`, an entry of HAIR_COLOURS.
+ * Layers by HAIR_STYLES id. Each component takes `palette`, an entry of HAIR_COLORS.
  *
  * - `BackHair` (optional) is drawn behind the outfit.
  * - `ShoulderHair` (optional) is drawn over the outfit and behind the face.

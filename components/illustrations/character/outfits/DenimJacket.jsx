@@ -1,9 +1,9 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { NECK_PATH, TORSO_PATH } from '@/components/illustrations/character/outfits/bodyPaths';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { MirroredPair } from '@/components/illustrations/character/Primitives';
 
 const PATHS = {
   shirt: 'M82 178h36l-2 62H84z',
@@ -19,16 +19,16 @@ const PATHS = {
   ),
 };
 
-export function DenimJacket({ palette, neckColour }) {
+export function DenimJacket({ palette, neckColor }) {
   return (
     <>
-      <Path d={TORSO_PATH} fill={palette.colour} />
-      <Path d={PATHS.shirt} fill={ACCENT_COLOURS.charcoal} />
-      <Path d={NECK_PATH} fill={neckColour} />
+      <Path d={TORSO_PATH} fill={palette.color} />
+      <Path d={PATHS.shirt} fill={ACCENT_COLORS.charcoal} />
+      <Path d={NECK_PATH} fill={neckColor} />
       <MirroredPair>
-        <Path d={PATHS.collar} fill={palette.shadeColour} />
-        <Path d={PATHS.pocket} fill={palette.shadeColour} />
-        <Path d={PATHS.buttons} fill={ACCENT_COLOURS.gold} />
+        <Path d={PATHS.collar} fill={palette.shadeColor} />
+        <Path d={PATHS.pocket} fill={palette.shadeColor} />
+        <Path d={PATHS.buttons} fill={ACCENT_COLORS.gold} />
       </MirroredPair>
     </>
   );

@@ -1,6 +1,6 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { NECK_PATH, TORSO_PATH } from '@/components/illustrations/character/outfits/bodyPaths';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
 
@@ -16,14 +16,14 @@ const PATHS = {
   ),
 };
 
-export function Dungarees({ palette, neckColour }) {
+export function Dungarees({ palette, neckColor }) {
   return (
     <>
-      <Path d={TORSO_PATH} fill={ACCENT_COLOURS.mint} />
-      <Path d={NECK_PATH} fill={neckColour} />
-      <Path d={PATHS.bib} fill={palette.colour} />
-      <Path d={PATHS.pocket} fill={palette.shadeColour} />
-      <Path d={PATHS.buttons} fill={ACCENT_COLOURS.amber} />
+      <Path d={TORSO_PATH} fill={ACCENT_COLORS.mint} />
+      <Path d={NECK_PATH} fill={neckColor} />
+      <Path d={PATHS.bib} fill={palette.color} />
+      <Path d={PATHS.pocket} fill={palette.shadeColor} />
+      <Path d={PATHS.buttons} fill={ACCENT_COLORS.amber} />
     </>
   );
 }

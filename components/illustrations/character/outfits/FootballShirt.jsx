@@ -1,9 +1,10 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { TORSO_PATH } from '@/components/illustrations/character/outfits/bodyPaths';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { MirroredPair, Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   sleeve: 'M24 240c2-28 12-45 32-55q6 28-2 55z',
@@ -14,18 +15,18 @@ const PATHS = {
   badge: buildEllipsesPath([[128, 212]], 6),
 };
 
-export function FootballShirt({ palette, neckColour }) {
+export function FootballShirt({ palette, neckColor }) {
   return (
     <>
-      <Path d={TORSO_PATH} fill={palette.colour} />
+      <Path d={TORSO_PATH} fill={palette.color} />
       <MirroredPair>
-        <Path d={PATHS.sleeve} fill={palette.shadeColour} />
-        <Stroke d={PATHS.sleeveStripe} colour={ACCENT_COLOURS.white} width={4} />
+        <Path d={PATHS.sleeve} fill={palette.shadeColor} />
+        <Stroke d={PATHS.sleeveStripe} color={ACCENT_COLORS.white} width={4} />
       </MirroredPair>
-      <Path d={PATHS.collar} fill={ACCENT_COLOURS.white} />
-      <Path d={PATHS.neckline} fill={neckColour} />
-      <Stroke d={PATHS.number} colour={ACCENT_COLOURS.white} width={5} />
-      <Path d={PATHS.badge} fill={ACCENT_COLOURS.gold} />
+      <Path d={PATHS.collar} fill={ACCENT_COLORS.white} />
+      <Path d={PATHS.neckline} fill={neckColor} />
+      <Stroke d={PATHS.number} color={ACCENT_COLORS.white} width={5} />
+      <Path d={PATHS.badge} fill={ACCENT_COLORS.gold} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { NECK_PATH, TORSO_PATH } from '@/components/illustrations/character/outfits/bodyPaths';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   hoodBack: 'M58 184c0-15 15-22 42-22s42 7 42 22l-42 14z',
@@ -10,14 +10,14 @@ const PATHS = {
   drawstrings: 'M88 204v22M112 204v18',
 };
 
-export function Hoodie({ palette, neckColour }) {
+export function Hoodie({ palette, neckColor }) {
   return (
     <>
-      <Path d={TORSO_PATH} fill={palette.colour} />
-      <Path d={PATHS.hoodBack} fill={palette.shadeColour} />
-      <Path d={NECK_PATH} fill={neckColour} />
-      <Path d={PATHS.hoodFront} fill={palette.shadeColour} />
-      <Stroke d={PATHS.drawstrings} colour={ACCENT_COLOURS.white} width={3.5} />
+      <Path d={TORSO_PATH} fill={palette.color} />
+      <Path d={PATHS.hoodBack} fill={palette.shadeColor} />
+      <Path d={NECK_PATH} fill={neckColor} />
+      <Path d={PATHS.hoodFront} fill={palette.shadeColor} />
+      <Stroke d={PATHS.drawstrings} color={ACCENT_COLORS.white} width={3.5} />
     </>
   );
 }

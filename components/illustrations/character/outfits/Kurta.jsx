@@ -1,9 +1,9 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { NECK_PATH, TORSO_PATH } from '@/components/illustrations/character/outfits/bodyPaths';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   placket: 'M92 190h16v38l-8 8-8-8z',
@@ -21,22 +21,22 @@ const PATHS = {
   dupattaBorder: 'M136 184q-5 28-3 56',
 };
 
-export function Kurta({ palette, neckColour }) {
+export function Kurta({ palette, neckColor }) {
   return (
     <>
-      <Path d={TORSO_PATH} fill={palette.colour} />
-      <Path d={PATHS.placket} fill={palette.shadeColour} />
-      <Path d={NECK_PATH} fill={neckColour} />
-      <Stroke d={PATHS.neckband} colour={ACCENT_COLOURS.gold} width={5} />
+      <Path d={TORSO_PATH} fill={palette.color} />
+      <Path d={PATHS.placket} fill={palette.shadeColor} />
+      <Path d={NECK_PATH} fill={neckColor} />
+      <Stroke d={PATHS.neckband} color={ACCENT_COLORS.gold} width={5} />
       <Stroke
         d={PATHS.embroidery}
-        colour={ACCENT_COLOURS.gold}
+        color={ACCENT_COLORS.gold}
         width={3.4}
         strokeDasharray="0.5 6.5"
       />
-      <Path d={PATHS.buttons} fill={ACCENT_COLOURS.gold} />
-      <Path d={PATHS.dupatta} fill={ACCENT_COLOURS.teal} />
-      <Stroke d={PATHS.dupattaBorder} colour={ACCENT_COLOURS.gold} width={2.5} />
+      <Path d={PATHS.buttons} fill={ACCENT_COLORS.gold} />
+      <Path d={PATHS.dupatta} fill={ACCENT_COLORS.teal} />
+      <Stroke d={PATHS.dupattaBorder} color={ACCENT_COLORS.gold} width={2.5} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { NECK_PATH } from '@/components/illustrations/character/outfits/bodyPaths';
-import { Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   body: 'M20 240q-3-13 5-21-1-15 12-21 6-19 43-22h40q37 3 43 22 13 6 12 21 8 8 5 21z',
@@ -12,15 +12,15 @@ const PATHS = {
   zipPull: 'M100 212v6',
 };
 
-export function PufferCoat({ palette, neckColour }) {
+export function PufferCoat({ palette, neckColor }) {
   return (
     <>
-      <Path d={PATHS.body} fill={palette.colour} />
-      <Stroke d={PATHS.quilting} colour={palette.shadeColour} width={3} />
-      <Path d={NECK_PATH} fill={neckColour} />
-      <Path d={PATHS.collar} fill={palette.shadeColour} />
-      <Stroke d={PATHS.zip} colour={ACCENT_COLOURS.cream} width={2.5} />
-      <Stroke d={PATHS.zipPull} colour={ACCENT_COLOURS.cream} width={6} />
+      <Path d={PATHS.body} fill={palette.color} />
+      <Stroke d={PATHS.quilting} color={palette.shadeColor} width={3} />
+      <Path d={NECK_PATH} fill={neckColor} />
+      <Path d={PATHS.collar} fill={palette.shadeColor} />
+      <Stroke d={PATHS.zip} color={ACCENT_COLORS.cream} width={2.5} />
+      <Stroke d={PATHS.zipPull} color={ACCENT_COLORS.cream} width={6} />
     </>
   );
 }

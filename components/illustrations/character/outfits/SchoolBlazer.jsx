@@ -1,8 +1,9 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { NECK_PATH, TORSO_PATH } from '@/components/illustrations/character/outfits/bodyPaths';
-import { MirroredPair, Stroke } from '@/components/illustrations/character/Primitives';
+import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   shirt: 'M80 178h40l-6 62H86z',
@@ -13,19 +14,19 @@ const PATHS = {
   badge: 'M135 217h14v8q0 7-7 9-7-2-7-9z',
 };
 
-export function SchoolBlazer({ palette, neckColour }) {
+export function SchoolBlazer({ palette, neckColor }) {
   return (
     <>
-      <Path d={TORSO_PATH} fill={palette.colour} />
-      <Path d={PATHS.shirt} fill={ACCENT_COLOURS.cream} />
-      <Path d={NECK_PATH} fill={neckColour} />
+      <Path d={TORSO_PATH} fill={palette.color} />
+      <Path d={PATHS.shirt} fill={ACCENT_COLORS.cream} />
+      <Path d={NECK_PATH} fill={neckColor} />
       <MirroredPair>
-        <Path d={PATHS.lapel} fill={palette.shadeColour} />
-        <Path d={PATHS.collar} fill={ACCENT_COLOURS.white} />
+        <Path d={PATHS.lapel} fill={palette.shadeColor} />
+        <Path d={PATHS.collar} fill={ACCENT_COLORS.white} />
       </MirroredPair>
-      <Path d={PATHS.tie} fill={ACCENT_COLOURS.teal} />
-      <Stroke d={PATHS.tieStripes} colour={ACCENT_COLOURS.gold} width={2} />
-      <Path d={PATHS.badge} fill={ACCENT_COLOURS.amber} />
+      <Path d={PATHS.tie} fill={ACCENT_COLORS.teal} />
+      <Stroke d={PATHS.tieStripes} color={ACCENT_COLORS.gold} width={2} />
+      <Path d={PATHS.badge} fill={ACCENT_COLORS.amber} />
     </>
   );
 }

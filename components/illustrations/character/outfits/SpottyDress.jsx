@@ -1,9 +1,9 @@
 import { Path } from 'react-native-svg';
 
-import { ACCENT_COLOURS } from '@/components/illustrations/character/accentColours';
+import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
+import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { NECK_PATH } from '@/components/illustrations/character/outfits/bodyPaths';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
-import { MirroredPair } from '@/components/illustrations/character/Primitives';
 
 const PATHS = {
   sleeve: 'M62 184c-26-2-42 22-40 44l30 8z',
@@ -26,18 +26,18 @@ const PATHS = {
   ),
 };
 
-export function SpottyDress({ palette, neckColour }) {
+export function SpottyDress({ palette, neckColor }) {
   return (
     <>
       <MirroredPair>
-        <Path d={PATHS.arm} fill={palette.colour} />
-        <Path d={PATHS.sleeve} fill={palette.shadeColour} />
+        <Path d={PATHS.arm} fill={palette.color} />
+        <Path d={PATHS.sleeve} fill={palette.shadeColor} />
       </MirroredPair>
-      <Path d={PATHS.bodice} fill={palette.colour} />
-      <Path d={PATHS.spots} fill={ACCENT_COLOURS.cream} />
-      <Path d={NECK_PATH} fill={neckColour} />
+      <Path d={PATHS.bodice} fill={palette.color} />
+      <Path d={PATHS.spots} fill={ACCENT_COLORS.cream} />
+      <Path d={NECK_PATH} fill={neckColor} />
       <MirroredPair>
-        <Path d={PATHS.collar} fill={ACCENT_COLOURS.white} />
+        <Path d={PATHS.collar} fill={ACCENT_COLORS.white} />
       </MirroredPair>
     </>
   );

@@ -11,7 +11,7 @@ import { WoollyJumper } from '@/components/illustrations/character/outfits/Wooll
 
 /**
  * Components by OUTFITS id. `palette` is the OUTFITS entry. Each component also draws the neck in
- * `neckColour`, because its z-order depends on the collar.
+ * `neckColor`, because its z-order depends on the collar.
  */
 export const OUTFIT_COMPONENTS = {
   hoodie: Hoodie,

@@ -1,5 +1,5 @@
 // Colours that depend on neither a character option nor the colour scheme.
-export const ACCENT_COLOURS = {
+export const ACCENT_COLORS = {
   amber: '#F2B035',
   charcoal: '#2B2540',
   coral: '#F07A62',
