@@ -1,4 +1,4 @@
-import { addDaysToDate, countDaysBetween, countDaysInRange } from '@/lib/dates';
+import { addDaysToDate, countDaysBetween, countDaysInRange, sortByStartDate } from '@/lib/dates';
 import { getMean } from '@/lib/statistics';
 
 export const MIN_CYCLE_DAYS = 15;
@@ -37,9 +37,7 @@ function getMeanPeriodLength(sortedPeriods) {
 
 /** Estimates from `[{ startDate, endDate }]` in any order. Returns `null` if no cycle is valid. */
 export function estimateNextPeriod(periods) {
-  const sortedPeriods = [...periods].sort((first, second) =>
-    first.startDate < second.startDate ? -1 : 1,
-  );
+  const sortedPeriods = sortByStartDate(periods);
   const cycleLengths = listRecentValidCycleLengths(sortedPeriods);
   if (cycleLengths.length === 0) {
     return null;

@@ -45,6 +45,11 @@ export function isDateInRange(date, { startDate, endDate }) {
   return date >= startDate && date <= endDate;
 }
 
+/** Returns a copy of `ranges` by ascending `startDate`. */
+export function sortByStartDate(ranges) {
+  return [...ranges].sort((first, second) => (first.startDate < second.startDate ? -1 : 1));
+}
+
 export function getMonth(date) {
   return date.slice(0, 'YYYY-MM'.length);
 }

@@ -21,6 +21,11 @@ export function formatShortDate(date, today) {
   return formatWithOptionalYear(date, today, 'd MMM');
 }
 
+/** Returns "2 Mar 2026", for text that can be read in a later year, such as a PDF. */
+export function formatDateWithYear(date) {
+  return formatIsoString(date, 'd MMM yyyy');
+}
+
 /** Returns "2 March", with the year if it differs from the year of `today`. */
 export function formatLongDate(date, today) {
   return formatWithOptionalYear(date, today, 'd MMMM');

@@ -2,17 +2,20 @@ import { QUIZ_QUESTION_COUNT } from '@/constants/quiz';
 import { QUIZ_QUESTIONS } from '@/content/quiz';
 
 /** Returns a Fisher-Yates shuffled copy of `items`. */
-function shuffleItems(items, getRandom) {
-  const shuffled = [...items];
-  for (let index = shuffled.length - 1; index > 0; index -= 1) {
-    const swapIndex = Math.floor(getRandom() * (index + 1));
-    [shuffled[index], shuffled[swapIndex]] = [shuffled[swapIndex], shuffled[index]];
+function shuffleItems(items, getRandomNumber) {
+  const shuffledItems = [...items];
+  for (let index = shuffledItems.length - 1; index > 0; index -= 1) {
+    const swapIndex = Math.floor(getRandomNumber() * (index + 1));
+    [shuffledItems[index], shuffledItems[swapIndex]] = [
+      shuffledItems[swapIndex],
+      shuffledItems[index],
+    ];
   }
-  return shuffled;
+  return shuffledItems;
 }
 
-function shuffleOptions(question, getRandom) {
-  const options = shuffleItems(question.options, getRandom);
+function shuffleOptions(question, getRandomNumber) {
+  const options = shuffleItems(question.options, getRandomNumber);
   return { ...question, options, correctIndex: options.indexOf(getCorrectOption(question)) };
 }
 
@@ -22,18 +25,18 @@ export function getCorrectOption({ options, correctIndex }) {
 
 /**
  * Samples the questions of one attempt from `guideId`, or from every guide if it is `null`, and
- * shuffles their options. `getRandom` returns a number in [0, 1).
+ * shuffles their options. `getRandomNumber` returns a number in [0, 1).
  */
-export function sampleQuestions(guideId, getRandom) {
+export function sampleQuestions(guideId, getRandomNumber) {
   const candidates = QUIZ_QUESTIONS.filter(
     (question) => guideId === null || question.guideId === guideId,
   );
-  return shuffleItems(candidates, getRandom)
+  return shuffleItems(candidates, getRandomNumber)
     .slice(0, QUIZ_QUESTION_COUNT)
-    .map((question) => shuffleOptions(question, getRandom));
+    .map((question) => shuffleOptions(question, getRandomNumber));
 }
 
-/** Lists the questions answered wrongly so far. `answers[n]` is an option index of `questions[n]`. */
+/** Lists the questions with an incorrect answer. `answers[n]` is an option index of `questions[n]`. */
 export function listMissedQuestions(questions, answers) {
   return questions
     .slice(0, answers.length)

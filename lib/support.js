@@ -1,4 +1,4 @@
-import support from '@/content/support.json';
+import SUPPORT from '@/content/support.json';
 
 // ISO 3166 assigns no country to 'ZZ'.
 const UNLISTED_COUNTRY = {
@@ -9,11 +9,11 @@ const UNLISTED_COUNTRY = {
 };
 
 export const SUPPORT_COUNTRIES = [
-  ...[...support.countries].sort((first, second) => first.name.localeCompare(second.name)),
+  ...[...SUPPORT.countries].sort((first, second) => first.name.localeCompare(second.name)),
   UNLISTED_COUNTRY,
 ];
 
-export const INTERNATIONAL_SERVICES = support.international;
+export const INTERNATIONAL_SERVICES = SUPPORT.international;
 
 /** Falls back to a country with no emergency number and no services if `countryCode` is unlisted. */
 export function getSupportCountry(countryCode) {

@@ -6,18 +6,18 @@ import { render, renderAsync, screen } from '@testing-library/react-native';
 import { GuideCover } from '@/components/illustrations/covers/GuideCover';
 import { Diagram } from '@/components/illustrations/diagrams/Diagram';
 import { CONTENT_SCHEMAS } from '@/content/__tests__/contentSchemas';
-import affirmations from '@/content/affirmations.json';
-import carerArticles from '@/content/carerArticles.json';
+import AFFIRMATIONS from '@/content/affirmations.json';
+import CARER_ARTICLES from '@/content/carerArticles.json';
 import { CHECKER_ITEMS } from '@/content/checker';
-import conversationStarters from '@/content/conversationStarters.json';
-import diagrams from '@/content/diagrams.json';
-import glossary from '@/content/glossary.json';
+import CONVERSATION_STARTERS from '@/content/conversationStarters.json';
+import DIAGRAMS from '@/content/diagrams.json';
+import GLOSSARY from '@/content/glossary.json';
 import { GUIDES } from '@/content/guides';
-import myths from '@/content/myths.json';
+import MYTHS from '@/content/myths.json';
 import { QUIZ_QUESTIONS } from '@/content/quiz';
-import sources from '@/content/sources.json';
-import studyTips from '@/content/studyTips.json';
-import support from '@/content/support.json';
+import SOURCES from '@/content/sources.json';
+import STUDY_TIPS from '@/content/studyTips.json';
+import SUPPORT from '@/content/support.json';
 import { AppThemeProvider } from '@/context/AppThemeProvider';
 import { getGuideTexts } from '@/lib/learn/guideText';
 
@@ -28,18 +28,18 @@ const FILE_PATHS = fs
   .map((filePath) => filePath.replaceAll(path.sep, '/'));
 
 const COLLECTIONS = {
-  affirmations,
-  carerArticles,
+  affirmations: AFFIRMATIONS,
+  carerArticles: CARER_ARTICLES,
   checker: CHECKER_ITEMS,
-  conversationStarters,
-  diagrams,
-  glossary,
+  conversationStarters: CONVERSATION_STARTERS,
+  diagrams: DIAGRAMS,
+  glossary: GLOSSARY,
   guides: GUIDES,
-  myths,
+  myths: MYTHS,
   quiz: QUIZ_QUESTIONS,
-  sources,
-  studyTips,
-  support: [...support.countries.flatMap((country) => country.services), ...support.international],
+  sources: SOURCES,
+  studyTips: STUDY_TIPS,
+  support: [...SUPPORT.countries.flatMap((country) => country.services), ...SUPPORT.international],
 };
 
 function loadContentFile(filePath) {
@@ -74,7 +74,7 @@ describe('files', () => {
   });
 
   it('lists the glossary in alphabetical order', () => {
-    const terms = glossary.map((entry) => entry.term.toLowerCase());
+    const terms = GLOSSARY.map((entry) => entry.term.toLowerCase());
 
     expect(terms).toEqual([...terms].sort());
   });
@@ -133,7 +133,7 @@ describe('uniqueness', () => {
   });
 
   it('assigns each glossary spelling to one entry', () => {
-    const spellings = glossary.flatMap(({ term, aliases = [] }) => [term, ...aliases]);
+    const spellings = GLOSSARY.flatMap(({ term, aliases = [] }) => [term, ...aliases]);
 
     expect(findDuplicates(spellings.map((spelling) => spelling.toLowerCase()))).toEqual([]);
   });
@@ -147,23 +147,23 @@ describe('references', () => {
   });
 
   it('cites exactly the sources in sources.json', () => {
-    const citedIds = [...GUIDES, ...carerArticles].flatMap((article) => article.sourceIds);
+    const citedIds = [...GUIDES, ...CARER_ARTICLES].flatMap((article) => article.sourceIds);
 
-    expect(new Set(citedIds)).toEqual(new Set(getIds(sources)));
+    expect(new Set(citedIds)).toEqual(new Set(getIds(SOURCES)));
   });
 
   it('uses exactly the diagrams in diagrams.json', () => {
     const sections = GUIDES.flatMap((guide) => guide.sections);
     const usedIds = sections.map((section) => section.diagramId).filter(Boolean);
 
-    expect(new Set(usedIds)).toEqual(new Set(getIds(diagrams)));
+    expect(new Set(usedIds)).toEqual(new Set(getIds(DIAGRAMS)));
   });
 
   it.each(getIds(GUIDES))('guide %s has a cover', (guideId) => {
     expect(() => render(<GuideCover guideId={guideId} height={100} />)).not.toThrow();
   });
 
-  it.each(diagrams)('diagram $id renders as one labelled image', async (diagram) => {
+  it.each(DIAGRAMS)('diagram $id renders as one labelled image', async (diagram) => {
     await renderAsync(<Diagram diagramId={diagram.id} />, { wrapper: AppThemeProvider });
 
     expect(screen.getByRole('img')).toHaveAccessibleName(diagram.textAlternative);

@@ -1,10 +1,10 @@
 import { CHECKER_ITEMS, findCheckerItem } from '@/content/checker';
-import triageCases from '@/test/fixtures/triageCases.json';
+import TRIAGE_CASES from '@/test/fixtures/triageCases.json';
 
-const SAME_DAY_CASES = triageCases.filter((triageCase) => triageCase.isSameDay);
+const SAME_DAY_CASES = TRIAGE_CASES.filter((triageCase) => triageCase.isSameDay);
 
 describe('checker next steps', () => {
-  it.each(triageCases)('is $nextStep for: $situation', ({ checkerId, nextStep }) => {
+  it.each(TRIAGE_CASES)('is $nextStep for: $situation', ({ checkerId, nextStep }) => {
     expect(findCheckerItem(checkerId).nextStep).toBe(nextStep);
   });
 

@@ -1,7 +1,7 @@
 import readability from 'text-readability';
 
 import { CHECKER_ITEMS } from '@/content/checker';
-import glossary from '@/content/glossary.json';
+import GLOSSARY from '@/content/glossary.json';
 import { GUIDES } from '@/content/guides';
 import { QUIZ_QUESTIONS } from '@/content/quiz';
 import { linkGlossaryTerms } from '@/lib/learn/glossaryLinks';
@@ -31,7 +31,7 @@ function isCorrectOptionLongest({ options, correctIndex }) {
 }
 
 function getLinkedTermIds(guide) {
-  const segments = [...linkGlossaryTerms(getGuideTexts(guide), glossary).values()].flat();
+  const segments = [...linkGlossaryTerms(getGuideTexts(guide), GLOSSARY).values()].flat();
   return segments.filter((segment) => segment.entry).map((segment) => segment.entry.id);
 }
 

@@ -13,7 +13,7 @@ export function getFocusTimer(sql) {
   return getSingletonRecord(sql, 'focusTimer');
 }
 
-// Reading the timer in the transaction that writes it is what limits a block to one session.
+// The read and the write share one transaction, so a focus block records at most one session.
 async function applyTransition(sql, getNextTimer) {
   const timer = await getFocusTimer(sql);
   if (timer === null) {

@@ -48,7 +48,7 @@ export async function verifyPin({ secureStore, crypto }, pin, nowMs) {
   if (credential === null || nowMs < attempts.lockoutDeadlineMs) {
     return false;
   }
-  // Counting before comparing means that neither a failed write nor a crash gives a free attempt.
+  // The count is written first, so that a failed write or a crash cannot leave an attempt uncounted.
   await writeJson(secureStore, PIN_ATTEMPTS_KEY, addFailedAttempt(attempts, nowMs));
   const isCorrect = await matchesPinCredential(crypto, credential, pin);
   if (isCorrect) {

@@ -8,7 +8,7 @@ export async function getBestScores(sql) {
   return new Map(rows.map(({ guideId, bestScore }) => [guideId, bestScore]));
 }
 
-/** Returns `{ bestScore, isNewBest }` for `guideId`. A first attempt has no earlier best to beat. */
+/** Returns `{ bestScore, isNewBest }` for `guideId`. `isNewBest` is false for a first attempt. */
 export async function addQuizAttempt(sql, { guideId, score }) {
   const previousBestScore = (await getBestScores(sql)).get(guideId) ?? score;
   await sql.runStatement('INSERT INTO quizAttempts (guideId, score, takenAt) VALUES (?, ?, ?)', [

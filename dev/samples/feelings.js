@@ -4,15 +4,15 @@ const FAVOURITE_IDS = ['affirmation-02', 'affirmation-06', 'affirmation-08'];
 
 // Indexed by days before today, and repeated for earlier days.
 const CHECK_INS = [
-  { mood: 5, tags: ['excited', 'friends'], note: 'Sleepover at Maya’s this weekend!' },
+  { mood: 5, tags: ['excited', 'friends'], note: 'Going to a sleepover this weekend!' },
   { mood: 4, tags: ['proud', 'school'], note: '' },
   { mood: 3, tags: [], note: '' },
   {
     mood: 1,
     tags: ['sad', 'lonely', 'friends'],
-    note: 'Fell out with Jo and sat on my own at lunch.',
+    note: 'Fell out with a friend and sat on my own at lunch.',
   },
-  { mood: 4, tags: ['calm', 'family'], note: 'Made pancakes with Gran.' },
+  { mood: 4, tags: ['calm', 'family'], note: 'Made pancakes at home.' },
   { mood: 3, tags: [], note: '' },
   { mood: 3, tags: ['tired'], note: '' },
   { mood: 2, tags: ['worried', 'school'], note: 'Maths test tomorrow.' },

@@ -18,7 +18,7 @@ const OTHER_DAY_LOG = { flow: 'none', discomforts: ['headache'], note: 'Went to 
 
 export function buildTrackerRecords({ dates, isDailyUse }) {
   const loggedDates = dates.filter((_, daysAgo) => isDailyUse || daysAgo % 23 === 6);
-  const logsByDate = new Map(loggedDates.map((date) => [date, OTHER_DAY_LOG]));
+  const dayLogsByDate = new Map(loggedDates.map((date) => [date, OTHER_DAY_LOG]));
   const periods = [];
 
   let daysAgo = DAYS_SINCE_LATEST_START;
@@ -30,12 +30,12 @@ export function buildTrackerRecords({ dates, isDailyUse }) {
       createdAt: buildTimestamp(dates[daysAgo], '08:00'),
     });
     for (const [dayIndex, log] of PERIOD_DAY_LOGS.entries()) {
-      logsByDate.set(dates[daysAgo - dayIndex], log);
+      dayLogsByDate.set(dates[daysAgo - dayIndex], log);
     }
     daysAgo += getCyclicValue(CYCLE_LENGTHS, index);
   }
 
-  const dayLogs = [...logsByDate].map(([date, log]) => ({
+  const dayLogs = [...dayLogsByDate].map(([date, log]) => ({
     date,
     ...log,
     updatedAt: buildTimestamp(date, '19:00'),

@@ -1,16 +1,16 @@
 import * as fc from 'fast-check';
 
 import { CHECKER_ITEMS } from '@/content/checker';
-import safetyRules from '@/content/search/safetyRules.json';
+import SAFETY_RULES from '@/content/search/safetyRules.json';
 import { hasSearchTerms, searchChecker, searchContent } from '@/lib/search';
-import searchQueries from '@/test/fixtures/searchQueries.json';
-import triageCases from '@/test/fixtures/triageCases.json';
+import SEARCH_QUERIES from '@/test/fixtures/searchQueries.json';
+import TRIAGE_CASES from '@/test/fixtures/triageCases.json';
 
 const EMERGENCY_ITEMS = CHECKER_ITEMS.filter(({ nextStep }) => nextStep === 'emergency');
 const EMERGENCY_IDS = EMERGENCY_ITEMS.map(({ id }) => id);
-const TRIAGE_QUERY_CASES = triageCases
-  .filter(({ searchQuery }) => searchQuery)
-  .map(({ searchQuery, checkerId }) => [searchQuery, checkerId]);
+const TRIAGE_QUERY_CASES = TRIAGE_CASES.filter(({ searchQuery }) => searchQuery).map(
+  ({ searchQuery, checkerId }) => [searchQuery, checkerId],
+);
 
 function getIds(results) {
   return results.map(({ id }) => id);
@@ -24,7 +24,7 @@ describe.each([
   ['searchContent', searchContent],
   ['searchChecker', searchChecker],
 ])('%s ranking', (_, runSearch) => {
-  it.each(Object.entries(searchQueries.queriesByCheckerId))(
+  it.each(Object.entries(SEARCH_QUERIES.queriesByCheckerId))(
     'ranks %s in the top three for each of its queries',
     (checkerId, queries) => {
       const missedQueries = queries.filter(
@@ -36,7 +36,7 @@ describe.each([
   );
 
   it('ranks no emergency first for an ordinary query', () => {
-    const falsePositives = searchQueries.ordinaryQueries.filter((query) =>
+    const falsePositives = SEARCH_QUERIES.ordinaryQueries.filter((query) =>
       EMERGENCY_IDS.includes(runSearch(query)[0]?.id),
     );
 
@@ -210,7 +210,7 @@ describe('hasSearchTerms', () => {
 });
 
 describe('safetyRules.json', () => {
-  const ruleIds = safetyRules.map(({ checkerId }) => checkerId);
+  const ruleIds = SAFETY_RULES.map(({ checkerId }) => checkerId);
 
   it('has a rule for each emergency', () => {
     expect(ruleIds).toEqual(expect.arrayContaining(EMERGENCY_IDS));

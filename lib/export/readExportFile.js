@@ -56,7 +56,7 @@ function parseObject(schema, input, location) {
   throw new InvalidExportError(getErrorCode(issue, input), { ...location, key });
 }
 
-// Records are parsed one at a time, so that the first error stops the work.
+// Records are parsed one at a time, so that parsing stops at the first error.
 function parseTables(root) {
   const recordsByTable = {};
   for (const tableName of TABLE_NAMES) {
@@ -71,7 +71,7 @@ function parseTables(root) {
 /**
  * Reads and validates an export. An unknown key is an error, because restore would lose its value.
  * @returns {Promise<{ exportedAt: string, recordsByTable: object }>} Tables are in TABLE_NAMES order.
- * @throws {InvalidExportError} For the first rule that `blob` breaks.
+ * @throws {InvalidExportError} For the first rule that `blob` violates.
  */
 export async function readExportFile(blob) {
   if (blob.size === 0) {

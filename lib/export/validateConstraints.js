@@ -1,3 +1,4 @@
+import { sortByStartDate } from '@/lib/dates';
 import { InvalidExportError } from '@/lib/export/InvalidExportError';
 import { findOverlappingPeriod } from '@/lib/tracker/periods';
 import { periodSchema } from '@/schemas/period';
@@ -55,9 +56,7 @@ function validatePeriodRanges(periods) {
 
 // If any two periods overlap, then so do two that are adjacent in start order.
 function validatePeriodOverlap(periods) {
-  const sortedPeriods = [...periods].sort((first, second) =>
-    first.startDate < second.startDate ? -1 : 1,
-  );
+  const sortedPeriods = sortByStartDate(periods);
   const overlappingPeriod = sortedPeriods.find(
     (period, index) => index > 0 && findOverlappingPeriod(period, [sortedPeriods[index - 1]]),
   );
@@ -67,7 +66,7 @@ function validatePeriodOverlap(periods) {
   }
 }
 
-/** Throws an InvalidExportError for the first broken rule that involves more than one value. */
+/** Throws an InvalidExportError for the first violated constraint that spans columns or records. */
 export function validateConstraints(recordsByTable) {
   for (const [tableName, uniqueKeys] of Object.entries(UNIQUE_KEYS)) {
     uniqueKeys.forEach((columnNames) => validateUniqueKey(recordsByTable, tableName, columnNames));

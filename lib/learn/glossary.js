@@ -1,8 +1,8 @@
-import glossary from '@/content/glossary.json';
+import GLOSSARY from '@/content/glossary.json';
 import { searchContent } from '@/lib/search';
 
 export function findGlossaryEntry(termId) {
-  return glossary.find((entry) => entry.id === termId);
+  return GLOSSARY.find((entry) => entry.id === termId);
 }
 
 /**
@@ -13,9 +13,9 @@ export function searchGlossary(query) {
   const prefix = query.trim().toLowerCase();
   const hasPrefix = (text) => text.toLowerCase().startsWith(prefix);
   const matches = [
-    ...glossary.filter((entry) => hasPrefix(entry.term)),
+    ...GLOSSARY.filter((entry) => hasPrefix(entry.term)),
     ...searchContent(query).filter((result) => result.type === 'glossary'),
-    ...glossary.filter((entry) => entry.keywords.some(hasPrefix)),
+    ...GLOSSARY.filter((entry) => entry.keywords.some(hasPrefix)),
   ];
   const termIds = new Set(matches.map((match) => match.id));
   return [...termIds].map((id) => ({ type: 'glossary', id }));

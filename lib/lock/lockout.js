@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import { LOCKOUT_DURATION_MS, MAX_FAILED_ATTEMPTS } from '@/constants/lock';
 
 /** `lockoutDeadlineMs` is a wall-clock time, so that a lockout survives a restart. */
@@ -21,5 +23,5 @@ export function clampLockoutDeadline(deadlineMs, nowMs) {
 
 /** Returns the seconds until `deadlineMs`, rounded up, or 0 once it has passed. */
 export function getLockoutSeconds(deadlineMs, nowMs) {
-  return Math.max(0, Math.ceil((deadlineMs - nowMs) / 1000));
+  return Math.max(0, Math.ceil((deadlineMs - nowMs) / millisecondsInSecond));
 }

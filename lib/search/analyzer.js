@@ -1,24 +1,24 @@
-import stopWords from '@/content/search/stopWords.json';
-import synonyms from '@/content/search/synonyms.json';
+import STOP_WORDS from '@/content/search/stopWords.json';
+import SYNONYMS from '@/content/search/synonyms.json';
 import { stemWord } from '@/lib/search/stemWord';
 
 // Includes a final "d" or "ll", so that "od’d" and "I’ll" do not become "odd" and "ill".
-const APOSTROPHE = /['‘’ʼ`´](d\b|ll\b)?/g;
+const APOSTROPHE_PATTERN = /['‘’ʼ`´](d\b|ll\b)?/g;
 // The dots between single letters, as in "t.s.s".
-const ABBREVIATION_DOT = /\b([a-z])\.(?=[a-z]\b)/g;
-const REPEATED_LETTER = /([a-z])\1{2,}/g;
+const ABBREVIATION_DOT_PATTERN = /\b([a-z])\.(?=[a-z]\b)/g;
+const REPEATED_LETTER_PATTERN = /([a-z])\1{2,}/g;
 // A number ends before its unit, as in "500mg", but "k1ll" is one word.
-const WORD = /\d+|[a-z][a-z\d]*/g;
+const WORD_PATTERN = /\d+|[a-z][a-z\d]*/g;
 
 /** Splits `text` into lower-case words, so that "Can’t" equals "cant" and "helppp" equals "help". */
 export function splitWords(text) {
   const normalizedText = text
     .toLowerCase()
-    .replace(APOSTROPHE, '')
+    .replace(APOSTROPHE_PATTERN, '')
     .replaceAll('*', '')
-    .replace(ABBREVIATION_DOT, '$1')
-    .replace(REPEATED_LETTER, '$1');
-  return normalizedText.match(WORD) ?? [];
+    .replace(ABBREVIATION_DOT_PATTERN, '$1')
+    .replace(REPEATED_LETTER_PATTERN, '$1');
+  return normalizedText.match(WORD_PATTERN) ?? [];
 }
 
 function createTrieNode() {
@@ -28,7 +28,7 @@ function createTrieNode() {
 /** Builds a trie with one level for each stem of a synonym. */
 function buildSynonymTrie(getStem) {
   const root = createTrieNode();
-  for (const [canonicalWord, variants] of Object.entries(synonyms)) {
+  for (const [canonicalWord, variants] of Object.entries(SYNONYMS)) {
     for (const variant of [canonicalWord, ...variants]) {
       let node = root;
       for (const stem of variant.split(' ').map(getStem)) {
@@ -61,7 +61,7 @@ export function getTerms(tokens) {
 }
 
 /**
- * Returns `tokenize(text)`, which converts a document, a rule or a query to `[{ term, isStopWord }]`.
+ * Returns `tokenizeText(text)`, which converts a document, a rule or a query to `[{ term, isStopWord }]`.
  * A term is the canonical word of a synonym, or otherwise a stem.
  */
 export function createAnalyzer() {
@@ -72,10 +72,10 @@ export function createAnalyzer() {
     }
     return stemCache.get(word);
   }
-  const stopWordSet = new Set(stopWords);
+  const stopWordSet = new Set(STOP_WORDS);
   const synonymTrie = buildSynonymTrie(getStem);
 
-  return function tokenize(text) {
+  return function tokenizeText(text) {
     const words = splitWords(text);
     const stems = words.map(getStem);
     const tokens = [];

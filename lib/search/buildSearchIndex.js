@@ -1,10 +1,10 @@
 import MiniSearch from 'minisearch';
 
-import commonWords from '@/content/search/commonWords.json';
-import safetyRules from '@/content/search/safetyRules.json';
-import stopWords from '@/content/search/stopWords.json';
-import synonyms from '@/content/search/synonyms.json';
-import wordClasses from '@/content/search/wordClasses.json';
+import COMMON_WORDS from '@/content/search/commonWords.json';
+import SAFETY_RULES from '@/content/search/safetyRules.json';
+import STOP_WORDS from '@/content/search/stopWords.json';
+import SYNONYMS from '@/content/search/synonyms.json';
+import WORD_CLASSES from '@/content/search/wordClasses.json';
 import { createAnalyzer, getTerms, splitWords } from '@/lib/search/analyzer';
 import { buildDictionary } from '@/lib/search/dictionary';
 import { compileSafetyRules } from '@/lib/search/safetyRules';
@@ -21,24 +21,24 @@ export function joinTerms(terms) {
 function listDictionaryWords(documents) {
   const texts = [
     ...documents.flatMap(({ title, keywords, body }) => [title, ...keywords, body]),
-    ...safetyRules.flatMap(({ strong = [], weak = [], fallback = [] }) => [
+    ...SAFETY_RULES.flatMap(({ strong = [], weak = [], fallback = [] }) => [
       ...strong,
       ...weak,
       ...fallback,
     ]),
-    ...Object.values(wordClasses).flat(),
-    ...Object.entries(synonyms).flat(2),
-    ...stopWords,
+    ...Object.values(WORD_CLASSES).flat(),
+    ...Object.entries(SYNONYMS).flat(2),
+    ...STOP_WORDS,
     // Without these, spelling correction would read "dancer" as "danger".
-    ...commonWords,
+    ...COMMON_WORDS,
   ];
   return splitWords(texts.join(' '));
 }
 
 /** The ids in `miniSearch` are indices into the returned `documents`. */
 export function buildSearchIndex(sourceDocuments) {
-  const tokenize = createAnalyzer();
-  const extractTerms = (text) => getTerms(tokenize(text));
+  const tokenizeText = createAnalyzer();
+  const extractTerms = (text) => getTerms(tokenizeText(text));
   const documents = sourceDocuments.map((source) => ({
     ...source,
     phrases: source.keywords.map(extractTerms),
@@ -60,8 +60,8 @@ export function buildSearchIndex(sourceDocuments) {
   return {
     documents,
     miniSearch,
-    tokenize,
+    tokenizeText,
     dictionary: buildDictionary(listDictionaryWords(documents)),
-    compiledRules: compileSafetyRules(safetyRules, wordClasses, tokenize),
+    compiledRules: compileSafetyRules(SAFETY_RULES, WORD_CLASSES, tokenizeText),
   };
 }

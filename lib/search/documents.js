@@ -1,19 +1,18 @@
 import { CHECKER_ITEMS } from '@/content/checker';
-import glossary from '@/content/glossary.json';
+import GLOSSARY from '@/content/glossary.json';
 import { GUIDES } from '@/content/guides';
-import myths from '@/content/myths.json';
+import MYTHS from '@/content/myths.json';
+import { getSectionTexts } from '@/lib/learn/guideText';
 
 function createDocument(type, id, title, { keywords = [], body = '', nextStep = null }) {
   return { type, id, title, keywords, body, nextStep };
 }
 
 function joinSectionText(sections) {
-  return sections
-    .flatMap(({ heading, paragraphs, bullets = [] }) => [heading, ...paragraphs, ...bullets])
-    .join(' ');
+  return sections.flatMap((section) => [section.heading, ...getSectionTexts(section)]).join(' ');
 }
 
-/** Returns all searchable content in one shape. */
+/** Returns `[{ type, id, title, keywords, body, nextStep }]` for all searchable content. */
 export function listDocuments() {
   return [
     ...GUIDES.map(({ id, title, keywords, sections }) =>
@@ -22,8 +21,8 @@ export function listDocuments() {
     ...CHECKER_ITEMS.map(({ id, question, keywords, nextStep }) =>
       createDocument('checker', id, question, { keywords, nextStep }),
     ),
-    ...myths.map(({ id, myth }) => createDocument('myth', id, myth, {})),
-    ...glossary.map(({ id, term, keywords, aliases = [] }) =>
+    ...MYTHS.map(({ id, myth }) => createDocument('myth', id, myth, {})),
+    ...GLOSSARY.map(({ id, term, keywords, aliases = [] }) =>
       createDocument('glossary', id, term, { keywords: [term, ...aliases, ...keywords] }),
     ),
   ];

@@ -9,17 +9,17 @@ const COMPLETION_CONTEXT_LENGTH = 4;
  * Returns the `tokens` and `terms` of the spelling-corrected `query`, and the `completionTerms` that
  * other endings of its last word would add.
  */
-export function parseQuery({ dictionary, tokenize }, query) {
+export function parseQuery({ dictionary, tokenizeText }, query) {
   const typedWords = splitWords(query);
   const lastWord = typedWords.at(-1) ?? '';
   const words = typedWords.flatMap((word) => resolveWord(dictionary, word));
-  const tokens = tokenize(words.join(' '));
+  const tokens = tokenizeText(words.join(' '));
   const terms = new Set(getTerms(tokens));
 
   const precedingText = words.slice(0, -1).slice(-COMPLETION_CONTEXT_LENGTH).join(' ');
   const completionTerms = findCompletions(dictionary, lastWord)
     .slice(0, MAX_COMPLETION_COUNT)
-    .flatMap((completion) => getTerms(tokenize(`${precedingText} ${completion}`)))
+    .flatMap((completion) => getTerms(tokenizeText(`${precedingText} ${completion}`)))
     .filter((term) => !terms.has(term));
 
   return {

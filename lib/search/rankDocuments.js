@@ -64,8 +64,8 @@ function searchSafetyRules({ documents, compiledRules }, query, tier) {
 }
 
 /**
- * Returns the documents of `types` that match the parsed `query`, best first. An uncertain safety
- * match follows the best text match, so that it is visible but does not lead an ordinary worry.
+ * Returns the documents of `types` that match the parsed `query`, best first. A weak or fallback
+ * safety match ranks after the best text match, because it can be a false positive.
  */
 export function rankDocuments(searchIndex, query, types) {
   const hasRequestedType = ({ type }) => types.includes(type);

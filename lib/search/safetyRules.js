@@ -1,7 +1,7 @@
 import { getTerms } from '@/lib/search/analyzer';
 
 const CONDITION_SEPARATOR = ' + ';
-const CLASS_REFERENCE_OR_PHRASE = /<(\w+)>|\w+(?: \w+)*/g;
+const CLASS_OR_PHRASE_PATTERN = /<(\w+)>|\w+(?: \w+)*/g;
 // V8 compiles a regular expression once for one-byte strings and again for two-byte strings. This
 // separator makes every input two-byte, so that no later keystroke recompiles all the patterns.
 const LINE_SEPARATOR = '\u2028';
@@ -14,7 +14,7 @@ function joinTokens(tokens) {
  * Compiles each pattern of `rules` to one regular expression for each of its conditions.
  * docs/search.md describes the pattern syntax.
  */
-export function compileSafetyRules(rules, wordClasses, tokenize) {
+export function compileSafetyRules(rules, wordClasses, tokenizeText) {
   const classSources = new Map();
 
   function getClassSource(className) {
@@ -25,8 +25,8 @@ export function compileSafetyRules(rules, wordClasses, tokenize) {
   }
 
   function compileSource(condition) {
-    const source = condition.replace(CLASS_REFERENCE_OR_PHRASE, (phrase, className) =>
-      className ? getClassSource(className) : joinTokens(tokenize(phrase)),
+    const source = condition.replace(CLASS_OR_PHRASE_PATTERN, (phrase, className) =>
+      className ? getClassSource(className) : joinTokens(tokenizeText(phrase)),
     );
     return `(${source})`;
   }

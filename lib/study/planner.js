@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
@@ -34,7 +35,7 @@ export function groupTasks(tasks, today) {
 export function getWeekRange(date, weekStart) {
   const weekStartsOn = WEEKDAY_INDEXES[weekStart];
   const startDate = getLocalDate(startOfWeek(parseISO(date), { weekStartsOn }));
-  return { startDate, endDate: addDaysToDate(startDate, 6) };
+  return { startDate, endDate: addDaysToDate(startDate, daysInWeek - 1) };
 }
 
 /** Returns the range of UPCOMING_DAY_COUNT days that starts on `today`. */

@@ -1,12 +1,12 @@
 import { countDaysBetween } from '@/lib/dates';
-import { formatCount, formatIsoString } from '@/lib/format';
+import { formatCount, formatDateWithYear } from '@/lib/format';
 import { getMean } from '@/lib/statistics';
 
 function buildLatestPeriodHighlight({ startDate }, today) {
   const elapsedDayCount = countDaysBetween(startDate, today);
   return {
     label: 'Last period started',
-    value: formatIsoString(startDate, 'd MMM yyyy'),
+    value: formatDateWithYear(startDate),
     // A clock change can make the count negative.
     detail: elapsedDayCount > 0 ? `${formatCount(elapsedDayCount, 'day')} ago` : '',
   };

@@ -1,6 +1,6 @@
 import { DISCOMFORT_LABELS, FLOW_LABELS } from '@/constants/dayLog';
 import { addDaysToDate } from '@/lib/dates';
-import { formatCount, formatIsoString } from '@/lib/format';
+import { formatCount, formatDateWithYear } from '@/lib/format';
 import { buildHighlights } from '@/lib/summary/buildHighlights';
 import { buildCycleHistory } from '@/lib/tracker/history';
 import { formatPeriodLength } from '@/lib/tracker/labels';
@@ -12,15 +12,10 @@ export function getSummaryRange(today) {
   return { startDate: addDaysToDate(today, 1 - SUMMARY_DAY_COUNT), endDate: today };
 }
 
-// A PDF can be read in any later year, so its dates never omit the year.
-function formatDate(date) {
-  return formatIsoString(date, 'd MMM yyyy');
-}
-
-function formatDates({ startDate, endDate }) {
+function formatRangeWithYears({ startDate, endDate }) {
   return endDate
-    ? `${formatDate(startDate)} – ${formatDate(endDate)}`
-    : `From ${formatDate(startDate)}`;
+    ? `${formatDateWithYear(startDate)} – ${formatDateWithYear(endDate)}`
+    : `From ${formatDateWithYear(startDate)}`;
 }
 
 function buildPeriodRows(entries, today) {
@@ -30,7 +25,7 @@ function buildPeriodRows(entries, today) {
   const maxDayCount = Math.max(...cycleDayCounts, ...entries.map((entry) => entry.periodDayCount));
 
   return entries.map((entry, index) => ({
-    dates: formatDates(entry.period),
+    dates: formatRangeWithYears(entry.period),
     periodLength: formatPeriodLength(entry),
     cycleLength:
       entry.cycleLengthDays === null
@@ -67,7 +62,7 @@ function buildCountTables(dayLogs) {
 function buildNotes(dayLogs) {
   return dayLogs
     .filter((dayLog) => dayLog.note !== '')
-    .map(({ id, date, note }) => ({ id, date: formatDate(date), text: note }));
+    .map(({ id, date, note }) => ({ id, date: formatDateWithYear(date), text: note }));
 }
 
 /**
@@ -81,7 +76,7 @@ export function buildSummary({ periods, dayLogs, questions, options, today }) {
   );
 
   return {
-    dates: formatDates(range),
+    dates: formatRangeWithYears(range),
     highlights: buildHighlights(entries, today),
     periodRows: buildPeriodRows(entries, today),
     countTables: buildCountTables(dayLogs),

@@ -14,7 +14,7 @@ function renderBar(className, ratio) {
   return `<div class="bar ${className}" style="width: ${ratio * 100}%"></div>`;
 }
 
-// The app stores no real name or date of birth, so a clinic that files the page writes them in.
+// The app stores no real name or date of birth, so the header has a blank field for each.
 function renderHeader(dates) {
   return `<header class="columns">
     <div>${renderText('h1', SUMMARY_LABELS.title)}${renderText('p', dates)}</div>

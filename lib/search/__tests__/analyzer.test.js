@@ -1,12 +1,12 @@
 import { createAnalyzer, getTerms, splitWords } from '@/lib/search/analyzer';
 
-const tokenize = createAnalyzer();
+const tokenizeText = createAnalyzer();
 
 function analyzeText(text) {
-  return getTerms(tokenize(text));
+  return getTerms(tokenizeText(text));
 }
 
-describe('tokenize', () => {
+describe('tokenizeText', () => {
   it('drops stop words', () => {
     expect(analyzeText('Is it normal to have a rash?')).toEqual(['rash']);
   });

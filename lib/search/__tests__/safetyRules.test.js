@@ -2,12 +2,12 @@ import { createAnalyzer } from '@/lib/search/analyzer';
 import { compileSafetyRules, matchSafetyRules } from '@/lib/search/safetyRules';
 
 const WORD_CLASSES = { illness: ['fever|rash', 'sore throat'] };
-const tokenize = createAnalyzer();
+const tokenizeText = createAnalyzer();
 
 function isPatternMatch(pattern, query) {
   const rules = [{ checkerId: 'example', strong: [pattern] }];
-  const compiledRules = compileSafetyRules(rules, WORD_CLASSES, tokenize);
-  return matchSafetyRules(compiledRules, 'strong', tokenize(query)).includes('example');
+  const compiledRules = compileSafetyRules(rules, WORD_CLASSES, tokenizeText);
+  return matchSafetyRules(compiledRules, 'strong', tokenizeText(query)).includes('example');
 }
 
 describe('a safety rule pattern', () => {
