@@ -51,7 +51,7 @@ test('delete all persists across a reload', async ({ page }) => {
   await expect(getControl(page, 'heading', ONBOARDING_TITLE)).toBeVisible();
 });
 
-test('restoring a downloaded export after delete all gives back every record', async ({ page }) => {
+test('restoring a downloaded export after delete all recovers every record', async ({ page }) => {
   const exportPath = await downloadExport(page);
   await deleteAllData(page);
 

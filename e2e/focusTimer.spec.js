@@ -2,7 +2,7 @@ import { getControl, openApp, pressButton } from '@/e2e/actions';
 import { expect, test } from '@/e2e/fixtures';
 
 /** Unloads the app for `elapsedTime` (mm:ss or hh:mm:ss), and then loads it again. */
-async function reloadAfter(page, elapsedTime) {
+async function reloadAppAfter(page, elapsedTime) {
   const appUrl = page.url();
   await page.goto('about:blank');
   await page.clock.fastForward(elapsedTime);
@@ -16,13 +16,13 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('a running focus block keeps time across a reload', async ({ page }) => {
-  await reloadAfter(page, '10:00');
+  await reloadAppAfter(page, '10:00');
 
   await expect(page.getByRole('timer')).toHaveAccessibleName('Focus, 15 minutes left');
 });
 
 test('a focus block that ends while the app is unloaded is recorded', async ({ page }) => {
-  await reloadAfter(page, '03:00:00');
+  await reloadAppAfter(page, '03:00:00');
 
   await expect(page.getByText('25 min today')).toBeVisible();
 });

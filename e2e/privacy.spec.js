@@ -2,7 +2,7 @@ import { openApp, pressButton, pressControl, waitUntilLoaded } from '@/e2e/actio
 import { expect, test } from '@/e2e/fixtures';
 
 // Each path is a tab, then the buttons that lead from it to one screen.
-const TOUR_PATHS = [
+const NAVIGATION_PATHS = [
   ['Home', 'Get help'],
   ['Learn', /^Is it normal/],
   ['Learn', /^Quiz/],
@@ -17,8 +17,8 @@ const TOUR_PATHS = [
   ['Me', /^Settings/, 'About'],
 ];
 
-async function tourApp(page) {
-  for (const [tabName, ...buttonNames] of TOUR_PATHS) {
+async function visitScreens(page) {
+  for (const [tabName, ...buttonNames] of NAVIGATION_PATHS) {
     await pressControl(page, 'tab', tabName);
     for (const buttonName of buttonNames) {
       await pressButton(page, buttonName);
@@ -30,12 +30,16 @@ async function tourApp(page) {
   }
 }
 
-test('a tour of the app sends no request to another origin', async ({ page, context, baseURL }) => {
+test('navigating the app sends no request to another origin', async ({
+  page,
+  context,
+  baseURL,
+}) => {
   const requestedOrigins = new Set();
   context.on('request', (request) => requestedOrigins.add(new URL(request.url()).origin));
 
   await openApp(page);
-  await tourApp(page);
+  await visitScreens(page);
 
   expect([...requestedOrigins]).toEqual([baseURL]);
 });

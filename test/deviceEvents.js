@@ -33,6 +33,18 @@ export async function setAppState(state) {
   });
 }
 
+export async function backgroundAndResumeApp() {
+  await setAppState('background');
+  await setAppState('active');
+}
+
+/** Sets the clock to `localTime` while the app is in the background. */
+export async function resumeAppAt(localTime) {
+  await setAppState('background');
+  setSystemTime(localTime);
+  await setAppState('active');
+}
+
 /** Calls the back handlers as Android does: the newest first, until one returns true. */
 export async function pressHardwareBack() {
   await act(async () => {

@@ -3,167 +3,190 @@ import { z } from 'zod/v3';
 import { TOPIC_LABELS } from '@/constants/checker';
 import { GUIDE_GROUP_LABELS } from '@/constants/guides';
 
-const id = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
-const url = z.string().url();
-const text = z
+const idSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
+const urlSchema = z.string().url();
+const textSchema = z
   .string()
   .regex(/^\S+( \S+)*$/, 'Expected words separated by single spaces')
   .regex(/^[^'"]*$/, 'Expected curly quotation marks');
-const texts = z.array(text).nonempty();
-const keywords = z.array(z.string().min(1)).nonempty();
+const textListSchema = z.array(textSchema).nonempty();
+const keywordsSchema = z.array(z.string().min(1)).nonempty();
 
-const section = z.strictObject({ heading: text, paragraphs: texts, bullets: texts.optional() });
+const sectionSchema = z.strictObject({
+  heading: textSchema,
+  paragraphs: textListSchema,
+  bullets: textListSchema.optional(),
+});
 
-const guide = z.strictObject({
-  id,
+const guideSchema = z.strictObject({
+  id: idSchema,
   group: z.enum(Object.keys(GUIDE_GROUP_LABELS)),
-  title: text,
-  summary: text,
-  keywords,
+  title: textSchema,
+  summary: textSchema,
+  keywords: keywordsSchema,
   sections: z
-    .array(section.extend({ isOrdered: z.literal(true).optional(), diagramId: id.optional() }))
+    .array(
+      sectionSchema.extend({
+        isOrdered: z.literal(true).optional(),
+        diagramId: idSchema.optional(),
+      }),
+    )
     .min(4)
     .max(6),
-  reassurance: text,
-  warningSigns: texts.min(3),
-  emergencySigns: texts.optional(),
-  sourceIds: texts,
+  reassurance: textSchema,
+  warningSigns: textListSchema.min(3),
+  emergencySigns: textListSchema.optional(),
+  sourceIds: textListSchema,
 });
 
 const checkerFields = {
-  id,
-  guideId: id,
+  id: idSchema,
+  guideId: idSchema,
   topic: z.enum(Object.keys(TOPIC_LABELS)),
-  question: text,
-  answer: text,
-  selfCareTips: texts,
-  keywords,
+  question: textSchema,
+  answer: textSchema,
+  selfCareTips: textListSchema,
+  keywords: keywordsSchema,
   showHelplines: z.literal(true).optional(),
 };
 
-const checkerItem = z.discriminatedUnion('nextStep', [
-  z.strictObject({ ...checkerFields, nextStep: z.literal('fine'), escalation: text }),
+const checkerItemSchema = z.discriminatedUnion('nextStep', [
+  z.strictObject({ ...checkerFields, nextStep: z.literal('fine'), escalation: textSchema }),
   z.strictObject({
     ...checkerFields,
     nextStep: z.literal('keep_an_eye'),
-    timeframe: text,
-    escalation: text,
+    timeframe: textSchema,
+    escalation: textSchema,
   }),
   z.strictObject({
     ...checkerFields,
     nextStep: z.enum(['talk_adult', 'see_professional']),
-    timeframe: text,
-    escalation: text,
-    suggestedPhrase: text,
+    timeframe: textSchema,
+    escalation: textSchema,
+    suggestedPhrase: textSchema,
   }),
   z.strictObject({
     ...checkerFields,
     nextStep: z.literal('emergency'),
     timeframe: z.literal('Right now'),
-    suggestedPhrase: text,
+    suggestedPhrase: textSchema,
   }),
 ]);
 
-const quizQuestion = z.strictObject({
-  id,
-  guideId: id,
-  prompt: text,
-  options: texts.length(4),
+const quizQuestionSchema = z.strictObject({
+  id: idSchema,
+  guideId: idSchema,
+  prompt: textSchema,
+  options: textListSchema.length(4),
   correctIndex: z.number().int().min(0).max(3),
-  explanation: text,
+  explanation: textSchema,
 });
 
 // linkGlossaryTerms builds a regular expression from each spelling without escaping it.
-const spelling = z.string().regex(/^[a-z]+([ -][a-z]+)*$/i);
+const spellingSchema = z.string().regex(/^[a-z]+([ -][a-z]+)*$/i);
 
-const glossaryEntry = z.strictObject({
-  id,
-  guideId: id,
-  term: spelling.regex(/^[A-Z]/),
-  aliases: z.array(spelling).nonempty().optional(),
-  pronunciation: text.optional(),
-  definition: text,
-  keywords,
+const glossaryEntrySchema = z.strictObject({
+  id: idSchema,
+  guideId: idSchema,
+  term: spellingSchema.regex(/^[A-Z]/),
+  aliases: z.array(spellingSchema).nonempty().optional(),
+  pronunciation: textSchema.optional(),
+  definition: textSchema,
+  keywords: keywordsSchema,
 });
 
-const diagram = z.strictObject({
-  id,
-  title: text,
-  textAlternative: text,
-  items: z.array(z.strictObject({ id, label: text, detail: text.optional() })).nonempty(),
+const diagramSchema = z.strictObject({
+  id: idSchema,
+  title: textSchema,
+  textAlternative: textSchema,
+  items: z
+    .array(z.strictObject({ id: idSchema, label: textSchema, detail: textSchema.optional() }))
+    .nonempty(),
 });
 
-const carerArticle = z.strictObject({
-  id,
-  title: text,
-  summary: text,
-  sections: z.array(section).nonempty(),
-  sourceIds: texts,
+const carerArticleSchema = z.strictObject({
+  id: idSchema,
+  title: textSchema,
+  summary: textSchema,
+  sections: z.array(sectionSchema).nonempty(),
+  sourceIds: textListSchema,
 });
 
-const supportService = z.strictObject({
-  id,
-  name: text,
-  description: text,
+const supportServiceSchema = z.strictObject({
+  id: idSchema,
+  name: textSchema,
+  description: textSchema,
   audience: z.enum(['child', 'carer', 'all']),
-  contacts: z.array(text),
+  contacts: z.array(textSchema),
   isAlwaysOpen: z.boolean(),
-  url: url.startsWith('https://').optional(),
+  url: urlSchema.startsWith('https://').optional(),
 });
 
-const supportCountry = z.strictObject({
+const supportCountrySchema = z.strictObject({
   code: z.string().regex(/^[A-Z]{2}$/),
-  name: text,
-  emergencyNumber: text,
-  emergencyNote: text.optional(),
-  services: z.array(supportService).nonempty(),
+  name: textSchema,
+  emergencyNumber: textSchema,
+  emergencyNote: textSchema.optional(),
+  services: z.array(supportServiceSchema).nonempty(),
 });
 
-const help = z.strictObject({
-  emergencySigns: texts,
-  trustedAdults: z.strictObject({ introduction: text, examples: texts, suggestedPhrase: text }),
-  unsafeHome: z.strictObject({ paragraphs: texts }),
+const helpSchema = z.strictObject({
+  emergencySigns: textListSchema,
+  trustedAdults: z.strictObject({
+    introduction: textSchema,
+    examples: textListSchema,
+    suggestedPhrase: textSchema,
+  }),
+  unsafeHome: z.strictObject({ paragraphs: textListSchema }),
   schoolHelp: z.strictObject({
-    reassurance: text,
-    situations: z.array(z.strictObject({ id, title: text, steps: texts })).nonempty(),
-    teacherCard: text,
+    reassurance: textSchema,
+    situations: z
+      .array(z.strictObject({ id: idSchema, title: textSchema, steps: textListSchema }))
+      .nonempty(),
+    teacherCard: textSchema,
   }),
 });
 
 /** Keyed by a path in content/. A directory's schema applies to each JSON file in it. */
 export const CONTENT_SCHEMAS = {
-  checker: z.array(checkerItem).nonempty(),
-  guides: guide,
-  quiz: z.array(quizQuestion).nonempty(),
-  'affirmations.json': z.array(z.strictObject({ id, text })),
-  'carerArticles.json': z.array(carerArticle),
-  'conversationStarters.json': z.array(z.strictObject({ id, topic: text, text })),
-  'diagrams.json': z.array(diagram),
-  'glossary.json': z.array(glossaryEntry),
-  'help.json': help,
-  'myths.json': z.array(z.strictObject({ id, guideId: id, myth: text, fact: text })),
+  checker: z.array(checkerItemSchema).nonempty(),
+  guides: guideSchema,
+  quiz: z.array(quizQuestionSchema).nonempty(),
+  'affirmations.json': z.array(z.strictObject({ id: idSchema, text: textSchema })),
+  'carerArticles.json': z.array(carerArticleSchema),
+  'conversationStarters.json': z.array(
+    z.strictObject({ id: idSchema, topic: textSchema, text: textSchema }),
+  ),
+  'diagrams.json': z.array(diagramSchema),
+  'glossary.json': z.array(glossaryEntrySchema),
+  'help.json': helpSchema,
+  'myths.json': z.array(
+    z.strictObject({ id: idSchema, guideId: idSchema, myth: textSchema, fact: textSchema }),
+  ),
   'routineSuggestions.json': z.strictObject({
-    morning: texts,
-    evening: texts,
-    period_day: texts,
-    weekly: texts,
+    morning: textListSchema,
+    evening: textListSchema,
+    period_day: textListSchema,
+    weekly: textListSchema,
   }),
-  'search/commonWords.json': texts,
+  'search/commonWords.json': textListSchema,
   'search/safetyRules.json': z.array(
     z.strictObject({
-      checkerId: id,
-      strong: keywords.optional(),
-      weak: keywords.optional(),
-      fallback: keywords.optional(),
+      checkerId: idSchema,
+      strong: keywordsSchema.optional(),
+      weak: keywordsSchema.optional(),
+      fallback: keywordsSchema.optional(),
     }),
   ),
-  'search/stopWords.json': texts,
-  'search/synonyms.json': z.record(text, keywords),
-  'search/wordClasses.json': z.record(text, keywords),
-  'sources.json': z.array(z.strictObject({ id: text, publisher: text, title: text, url })),
-  'studyTips.json': z.array(z.strictObject({ id, title: text, text })),
+  'search/stopWords.json': textListSchema,
+  'search/synonyms.json': z.record(textSchema, keywordsSchema),
+  'search/wordClasses.json': z.record(textSchema, keywordsSchema),
+  'sources.json': z.array(
+    z.strictObject({ id: textSchema, publisher: textSchema, title: textSchema, url: urlSchema }),
+  ),
+  'studyTips.json': z.array(z.strictObject({ id: idSchema, title: textSchema, text: textSchema })),
   'support.json': z.strictObject({
-    countries: z.array(supportCountry).nonempty(),
-    international: z.array(supportService).nonempty(),
+    countries: z.array(supportCountrySchema).nonempty(),
+    international: z.array(supportServiceSchema).nonempty(),
   }),
 };

@@ -5,6 +5,11 @@ import { render, renderAsync, screen } from '@testing-library/react-native';
 
 import { GuideCover } from '@/components/illustrations/covers/GuideCover';
 import { Diagram } from '@/components/illustrations/diagrams/Diagram';
+import {
+  CARER_ARTICLE_COVERS,
+  CARER_ARTICLE_GROUPS,
+  STARTER_TOPIC_STYLES,
+} from '@/constants/carers';
 import { CONTENT_SCHEMAS } from '@/content/__tests__/contentSchemas';
 import AFFIRMATIONS from '@/content/affirmations.json';
 import CARER_ARTICLES from '@/content/carerArticles.json';
@@ -19,6 +24,7 @@ import SOURCES from '@/content/sources.json';
 import STUDY_TIPS from '@/content/studyTips.json';
 import SUPPORT from '@/content/support.json';
 import { AppThemeProvider } from '@/context/AppThemeProvider';
+import { STARTER_TOPICS } from '@/lib/carers';
 import { getGuideTexts } from '@/lib/learn/guideText';
 
 const CONTENT_DIRECTORY = path.join(__dirname, '..');
@@ -167,5 +173,21 @@ describe('references', () => {
     await renderAsync(<Diagram diagramId={diagram.id} />, { wrapper: AppThemeProvider });
 
     expect(screen.getByRole('img')).toHaveAccessibleName(diagram.textAlternative);
+  });
+});
+
+describe('carer constants', () => {
+  it('lists each article in exactly one group', () => {
+    const groupedIds = CARER_ARTICLE_GROUPS.flatMap(({ articleIds }) => articleIds);
+
+    expect(groupedIds.sort()).toEqual(getIds(CARER_ARTICLES).sort());
+  });
+
+  it('has a cover for each article', () => {
+    expect(Object.keys(CARER_ARTICLE_COVERS).sort()).toEqual(getIds(CARER_ARTICLES).sort());
+  });
+
+  it('has a style for each conversation starter topic', () => {
+    expect(Object.keys(STARTER_TOPIC_STYLES)).toEqual(STARTER_TOPICS);
   });
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { exportText, openSeededDatabase, restoreBlob } from '@/db/__tests__/exportOperations';
+import { exportDatabase, restoreDatabase } from '@/db/__tests__/exportOperations';
 import { updateCharacter } from '@/db/repositories/character';
 import { updateSettings } from '@/db/repositories/settings';
 import { resetAllRecords } from '@/db/repositories/userData';
@@ -17,7 +17,7 @@ import {
   seedRecordsArbitrary,
   settingsArbitrary,
 } from '@/test/builders/userDataArbitraries';
-import { dumpTables } from '@/test/database';
+import { dumpTables, openSeededDatabase } from '@/test/database';
 import { createFakeBlob } from '@/test/fakes/createFakeFiles';
 
 const SEED = 20260318;
@@ -26,12 +26,12 @@ const COLUMNS = Object.entries(buildAllRecords()).flatMap(([tableName, [record]]
   Object.keys(record).map((columnName) => ({ tableName, columnName })),
 );
 
-const byteIndex = fc.nat(VALID_BYTES.length - 1);
-const truncatedFile = byteIndex.map((length) => VALID_BYTES.subarray(0, length));
-const fileWithChangedByte = fc
-  .tuple(byteIndex, fc.nat(255))
+const byteIndexArbitrary = fc.nat(VALID_BYTES.length - 1);
+const truncatedFileArbitrary = byteIndexArbitrary.map((length) => VALID_BYTES.subarray(0, length));
+const mutatedByteFileArbitrary = fc
+  .tuple(byteIndexArbitrary, fc.nat(255))
   .map(([index, byte]) => VALID_BYTES.with(index, byte));
-const fileWithChangedRecord = fc
+const mutatedRecordFileArbitrary = fc
   .record({
     column: fc.constantFrom(...COLUMNS),
     value: fc.oneof(fc.jsonValue(), fc.constantFrom(undefined, null, '', -1, 1e30, '2026-02-01')),
@@ -47,7 +47,7 @@ const fileWithChangedRecord = fc
 async function attemptRestore({ sqlite, database }, content) {
   const initialTables = JSON.stringify(dumpTables(sqlite));
   try {
-    await restoreBlob(database, createFakeBlob(content));
+    await restoreDatabase(database, createFakeBlob(content));
     return 'restored';
   } catch (error) {
     if (!(error instanceof InvalidExportError) || formatExportError(error).includes('undefined')) {
@@ -58,7 +58,7 @@ async function attemptRestore({ sqlite, database }, content) {
   }
 }
 
-it('gives back every record after export, delete all and restore', async () => {
+it('preserves every record through export, delete all and restore', async () => {
   const property = fc.asyncProperty(
     fc.record({
       records: seedRecordsArbitrary,
@@ -71,9 +71,9 @@ it('gives back every record after export, delete all and restore', async () => {
       await database.runTransaction((sql) => updateCharacter(sql, character));
       const expectedTables = dumpTables(sqlite);
 
-      const text = await exportText(database);
+      const text = await exportDatabase(database);
       await database.runTransaction(resetAllRecords);
-      await restoreBlob(database, createFakeBlob(text));
+      await restoreDatabase(database, createFakeBlob(text));
 
       expect(dumpTables(sqlite)).toEqual(expectedTables);
     },
@@ -85,7 +85,10 @@ it('gives back every record after export, delete all and restore', async () => {
 it('restores a truncated or mutated export, or refuses it with a cause and no change', async () => {
   const seededDatabase = await openSeededDatabase(buildSeedRecords());
   const property = fc.asyncProperty(
-    fc.oneof(truncatedFile, fileWithChangedByte, { arbitrary: fileWithChangedRecord, weight: 4 }),
+    fc.oneof(truncatedFileArbitrary, mutatedByteFileArbitrary, {
+      arbitrary: mutatedRecordFileArbitrary,
+      weight: 4,
+    }),
     async (content) => {
       expect(await attemptRestore(seededDatabase, content)).toMatch(/^(restored|refused)$/);
     },

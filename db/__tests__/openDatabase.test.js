@@ -3,6 +3,8 @@ import { MIGRATIONS } from '@/db/migrations';
 import { openDatabase } from '@/db/openDatabase';
 import { insertRecords } from '@/db/records';
 import { savePeriod } from '@/db/repositories/periods';
+import { addQuestion } from '@/db/repositories/questions';
+import { resetAllRecords } from '@/db/repositories/userData';
 import { buildDayLog, buildPeriod } from '@/test/builders/tracker';
 import { createFakeSqlite } from '@/test/fakes/createFakeSqlite';
 import { SimulatedError } from '@/test/SimulatedError';
@@ -65,6 +67,49 @@ describe('connection', () => {
     );
 
     await expect(outcome).rejects.toThrow('database or disk is full');
+  });
+});
+
+describe('runFinalTransaction', () => {
+  function insertQuestion(sql) {
+    return addQuestion(sql, { text: 'Can I swim?', forWhom: 'nurse' });
+  }
+
+  it('rejects a write that was queued behind it', async () => {
+    const database = await openDatabase(sqlite);
+
+    database.runFinalTransaction(resetAllRecords);
+    const queuedWrite = database.runTransaction(insertQuestion);
+
+    await expect(queuedWrite).rejects.toThrow(/superseded/);
+    expect(sqlite.selectRows('SELECT * FROM questions')).toEqual([]);
+  });
+
+  it('rejects a later write through the same handle', async () => {
+    const database = await openDatabase(sqlite);
+
+    await database.runFinalTransaction(resetAllRecords);
+
+    await expect(database.runTransaction(insertQuestion)).rejects.toThrow(/superseded/);
+  });
+
+  it('accepts a write through nextDatabase', async () => {
+    const database = await openDatabase(sqlite);
+    const { nextDatabase } = await database.runFinalTransaction(resetAllRecords);
+
+    await nextDatabase.runTransaction(insertQuestion);
+
+    expect(sqlite.selectRows('SELECT * FROM questions')).toHaveLength(1);
+  });
+
+  it('leaves the handle writable when it fails', async () => {
+    const database = await openDatabase(sqlite);
+    sqlite.failStatements(/DELETE/);
+    await expect(database.runFinalTransaction(resetAllRecords)).rejects.toThrow(SimulatedError);
+
+    await database.runTransaction(insertQuestion);
+
+    expect(sqlite.selectRows('SELECT * FROM questions')).toHaveLength(1);
   });
 });
 

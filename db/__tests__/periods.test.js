@@ -1,12 +1,11 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import { openDatabase } from '@/db/openDatabase';
 import { deletePeriod, listPeriods, savePeriod } from '@/db/repositories/periods';
 import { addDaysToDate } from '@/lib/dates';
-import { createFakeSqlite } from '@/test/fakes/createFakeSqlite';
+import { openSeededDatabase } from '@/test/database';
 
 // States the overlap rule in SQL, independently of lib/tracker/periods.js.
-const OVERLAP_QUERY = `
+const SELECT_OVERLAPS_SQL = `
   SELECT earlier.startDate, later.startDate AS laterStartDate
   FROM periods AS earlier JOIN periods AS later ON earlier.startDate < later.startDate
   WHERE later.startDate <= coalesce(
@@ -48,14 +47,13 @@ function ignoreOverlapError(error) {
 }
 
 async function collectOverlaps(operations) {
-  const sqlite = await createFakeSqlite();
-  const database = await openDatabase(sqlite);
+  const { sqlite, database } = await openSeededDatabase();
   const overlaps = [];
   for (const operation of operations) {
     await database
       .runTransaction((sql) => applyOperation(sql, operation))
       .catch(ignoreOverlapError);
-    overlaps.push(...sqlite.selectRows(OVERLAP_QUERY));
+    overlaps.push(...sqlite.selectRows(SELECT_OVERLAPS_SQL));
   }
   return overlaps;
 }

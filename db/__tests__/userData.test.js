@@ -1,6 +1,5 @@
-import { exportText, openSeededDatabase, restoreBlob } from '@/db/__tests__/exportOperations';
+import { exportDatabase, restoreDatabase } from '@/db/__tests__/exportOperations';
 import { deleteDayLog } from '@/db/repositories/dayLogs';
-import { addQuestion } from '@/db/repositories/questions';
 import { getSettings, updateSettings } from '@/db/repositories/settings';
 import { countAllRecords, listAllRecords, resetAllRecords } from '@/db/repositories/userData';
 import { buildSampleRecords, SAMPLE_PROFILES } from '@/dev/samples/buildSampleRecords';
@@ -10,13 +9,13 @@ import {
   buildRecord,
   buildSeedRecords,
 } from '@/test/builders/userData';
-import { dumpTables, isTextInDatabaseFile, listTableNames } from '@/test/database';
+import {
+  dumpTables,
+  isTextInDatabaseFile,
+  listTableNames,
+  openSeededDatabase,
+} from '@/test/database';
 import { createFakeBlob } from '@/test/fakes/createFakeFiles';
-import { SimulatedError } from '@/test/SimulatedError';
-
-function insertQuestion(sql) {
-  return addQuestion(sql, { text: 'Can I swim?', forWhom: 'nurse' });
-}
 
 describe('table coverage', () => {
   it('has test records for every table in the schema', async () => {
@@ -64,45 +63,6 @@ describe('note text in the database file', () => {
   });
 });
 
-describe('runFinalTransaction', () => {
-  it('rejects a write that was queued behind it', async () => {
-    const { sqlite, database } = await openSeededDatabase();
-
-    database.runFinalTransaction(resetAllRecords);
-    const queuedWrite = database.runTransaction(insertQuestion);
-
-    await expect(queuedWrite).rejects.toThrow(/superseded/);
-    expect(sqlite.selectRows('SELECT * FROM questions')).toEqual([]);
-  });
-
-  it('rejects a later write through the same handle', async () => {
-    const { database } = await openSeededDatabase();
-
-    await database.runFinalTransaction(resetAllRecords);
-
-    await expect(database.runTransaction(insertQuestion)).rejects.toThrow(/superseded/);
-  });
-
-  it('accepts a write through nextDatabase', async () => {
-    const { sqlite, database } = await openSeededDatabase();
-    const { nextDatabase } = await database.runFinalTransaction(resetAllRecords);
-
-    await nextDatabase.runTransaction(insertQuestion);
-
-    expect(sqlite.selectRows('SELECT * FROM questions')).toHaveLength(1);
-  });
-
-  it('leaves the handle writable when it fails', async () => {
-    const { sqlite, database } = await openSeededDatabase();
-    sqlite.failStatements(/DELETE/);
-    await expect(database.runFinalTransaction(resetAllRecords)).rejects.toThrow(SimulatedError);
-
-    await database.runTransaction(insertQuestion);
-
-    expect(sqlite.selectRows('SELECT * FROM questions')).toHaveLength(1);
-  });
-});
-
 describe('restoreAllRecords', () => {
   it.each([true, false])('keeps the device’s lock settings when they are %p', async (isEnabled) => {
     const { database } = await openSeededDatabase();
@@ -110,7 +70,7 @@ describe('restoreAllRecords', () => {
     await database.runTransaction((sql) => updateSettings(sql, lockSettings));
     const settings = [buildRecord('settings', { lockEnabled: !isEnabled, biometrics: !isEnabled })];
 
-    await restoreBlob(database, buildExportBlob({ settings }));
+    await restoreDatabase(database, buildExportBlob({ settings }));
 
     expect(await database.runQuery(getSettings)).toMatchObject(lockSettings);
   });
@@ -119,7 +79,7 @@ describe('restoreAllRecords', () => {
     const { database } = await openSeededDatabase();
     const settings = [buildRecord('settings', { onboarded: false })];
 
-    await restoreBlob(database, buildExportBlob({ settings }));
+    await restoreDatabase(database, buildExportBlob({ settings }));
 
     expect(await database.runQuery(getSettings)).toMatchObject({ onboarded: true });
   });
@@ -128,7 +88,7 @@ describe('restoreAllRecords', () => {
     const focusTimer = [buildRecord('focusTimer')];
     const { sqlite, database } = await openSeededDatabase({ focusTimer });
 
-    await restoreBlob(database, buildExportBlob({ focusTimer }));
+    await restoreDatabase(database, buildExportBlob({ focusTimer }));
 
     expect(sqlite.selectRows('SELECT * FROM focusTimer')).toEqual([]);
   });
@@ -138,7 +98,7 @@ describe('restoreAllRecords', () => {
     const routines = [{ id: 'routine-7', kind: 'evening' }];
     const routineItems = [buildRecord('routineItems', { routineId: 'routine-7' })];
 
-    await restoreBlob(database, buildExportBlob({ routines, routineItems }));
+    await restoreDatabase(database, buildExportBlob({ routines, routineItems }));
 
     expect(sqlite.selectRows('SELECT routineId FROM routineItems')).toEqual([
       { routineId: 'evening' },
@@ -150,7 +110,7 @@ describe('restoreAllRecords', () => {
     const source = await openSeededDatabase(records);
     const { database } = await openSeededDatabase();
 
-    await restoreBlob(database, createFakeBlob(await exportText(source.database)));
+    await restoreDatabase(database, createFakeBlob(await exportDatabase(source.database)));
 
     expect(await database.runQuery(countAllRecords)).toMatchObject({
       periods: 130,

@@ -3,9 +3,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { openSeededDatabase, restoreBlob } from '@/db/__tests__/exportOperations';
+import { restoreDatabase } from '@/db/__tests__/exportOperations';
 import { openDatabase } from '@/db/openDatabase';
 import { listAllRecords } from '@/db/repositories/userData';
+import { openSeededDatabase } from '@/test/database';
 import { createFakeBlob } from '@/test/fakes/createFakeFiles';
 import { createFakeSqlite } from '@/test/fakes/createFakeSqlite';
 
@@ -30,7 +31,7 @@ it('opens a version 1 database with every row', async () => {
 it('restores every row of a version 1 export, except the timer', async () => {
   const { database } = await openSeededDatabase();
 
-  await restoreBlob(database, createFakeBlob(readFixture('export-v1.json')));
+  await restoreDatabase(database, createFakeBlob(readFixture('export-v1.json')));
 
   expect(await database.runQuery(listAllRecords)).toMatchObject({
     ...expectedRecords,

@@ -17,12 +17,17 @@ export function enterText(page, label, text) {
   return getControl(page, 'textbox', label).fill(text);
 }
 
+export async function selectMenuItem(page, itemName, menuItemName) {
+  await pressButton(page, `Options for ${itemName}`);
+  await pressControl(page, 'menuitem', menuItemName);
+}
+
 export async function waitUntilLoaded(page) {
   await page.locator('button:visible').first().waitFor();
   await getControl(page, 'progressbar', 'Loading').waitFor({ state: 'detached' });
 }
 
-/** Opens `path` on a new install that is seeded with `sample`. The clock runs on from `now`. */
+/** Opens `path` on a new install that is seeded with `sample`. The clock starts at `now`. */
 export async function openApp(
   page,
   { path = '/', sample = 'typical', textScale = 'm', now = DEFAULT_TIME } = {},

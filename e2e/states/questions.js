@@ -1,4 +1,4 @@
-import { enterText, pressButton, pressControl } from '@/e2e/actions';
+import { enterText, pressButton, selectMenuItem } from '@/e2e/actions';
 
 export const STATES = [
   { name: 'questions-empty', path: '/questions', sample: 'empty' },
@@ -11,10 +11,8 @@ export const STATES = [
   {
     name: 'questions-delete-dialog',
     path: '/questions',
-    async prepareState(page) {
-      await pressButton(page, /^Options for/);
-      await pressControl(page, 'menuitem', 'Delete');
-    },
+    prepareState: (page) =>
+      selectMenuItem(page, 'Is there anything I can do about cramps during PE?', 'Delete'),
   },
   {
     name: 'questions-form-error',

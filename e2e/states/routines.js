@@ -1,4 +1,4 @@
-import { pressButton, pressControl } from '@/e2e/actions';
+import { pressButton, pressControl, selectMenuItem } from '@/e2e/actions';
 
 export const STATES = [
   { name: 'routines-list', path: '/routines' },
@@ -21,10 +21,7 @@ export const STATES = [
   {
     name: 'routines-delete-dialog',
     path: '/routines',
-    async prepareState(page) {
-      await pressButton(page, 'Options for Brush my teeth');
-      await pressControl(page, 'menuitem', 'Delete');
-    },
+    prepareState: (page) => selectMenuItem(page, 'Brush my teeth', 'Delete'),
   },
   {
     name: 'routines-form-error',

@@ -6,6 +6,7 @@ function openOptions(page) {
 
 export const STATES = [
   { name: 'summary-empty', sample: 'empty' },
+  { name: 'summary-full' },
   { name: 'summary-options', prepareState: openOptions },
   {
     name: 'summary-notes',

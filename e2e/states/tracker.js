@@ -59,5 +59,4 @@ export const STATES = [
   { name: 'tracker-day-log', path: '/forms/day-log?date=2027-03-02' },
   { name: 'tracker-history', path: '/history' },
   { name: 'tracker-history-empty', path: '/history', sample: 'empty' },
-  { name: 'tracker-summary', path: '/summary' },
 ];

@@ -17,7 +17,7 @@ function Announcer({ message }) {
 }
 
 describe('useHardwareBack behind the lock screen', () => {
-  it('leaves the press to the lock screen although it registered later', async () => {
+  it('skips a hidden listener that registered after the lock screen’s', async () => {
     const onLockScreenBack = jest.fn();
     const onRouteBack = jest.fn();
     installDeviceEvents();

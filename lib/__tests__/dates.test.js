@@ -4,7 +4,6 @@ import {
   getMonthRange,
   isValidDate,
 } from '@/lib/dates';
-import { formatDateRange } from '@/lib/format';
 import { setTimeZone } from '@/test/timeZones';
 
 describe('getLocalDate', () => {
@@ -41,16 +40,5 @@ describe('getMonthRange', () => {
 describe('getMillisecondsUntilMidnight', () => {
   it('returns 23 hours at the start of the day on which London enters summer time', () => {
     expect(getMillisecondsUntilMidnight(Date.parse('2026-03-29T00:00:00Z'))).toBe(82_800_000);
-  });
-});
-
-describe('formatDateRange', () => {
-  it.each([
-    ['2026-03-01', '2026-03-01', '1 Mar'],
-    ['2026-03-01', '2026-03-05', '1 – 5 Mar'],
-    ['2026-03-26', '2026-04-01', '26 Mar – 1 Apr'],
-    ['2025-03-01', '2025-03-05', '1 – 5 Mar 2025'],
-  ])('formats %s to %s in 2026 as "%s"', (startDate, endDate, expectedText) => {
-    expect(formatDateRange({ startDate, endDate }, '2026-06-01')).toBe(expectedText);
   });
 });

@@ -60,7 +60,7 @@ describe.each([
     },
   );
 
-  it('ranks a strong match above a calm answer that matches more of the query', () => {
+  it('ranks a strong match above a non-emergency answer that matches more of the query', () => {
     const [firstResult] = runSearch('i get dizzy when i stand up too fast on my period');
 
     expect(firstResult.id).toBe('heavy-bleeding-and-faint');

@@ -1,6 +1,6 @@
-import { getMillisecondsUntilNextTimeOfDay, getTimeOfDay } from '@/lib/timeOfDay';
+import { millisecondsInHour } from 'date-fns/constants';
 
-const HOUR_MS = 3_600_000;
+import { getMillisecondsUntilNextTimeOfDay, getTimeOfDay } from '@/lib/timeOfDay';
 
 describe('getTimeOfDay', () => {
   it.each([
@@ -19,10 +19,14 @@ describe('getTimeOfDay', () => {
 
 describe('getMillisecondsUntilNextTimeOfDay', () => {
   it('counts to midnight in the evening', () => {
-    expect(getMillisecondsUntilNextTimeOfDay(Date.parse('2026-03-18T22:00'))).toBe(2 * HOUR_MS);
+    expect(getMillisecondsUntilNextTimeOfDay(Date.parse('2026-03-18T22:00'))).toBe(
+      2 * millisecondsInHour,
+    );
   });
 
   it('omits the hour that daylight saving time skips', () => {
-    expect(getMillisecondsUntilNextTimeOfDay(Date.parse('2026-03-29T00:00'))).toBe(4 * HOUR_MS);
+    expect(getMillisecondsUntilNextTimeOfDay(Date.parse('2026-03-29T00:00'))).toBe(
+      4 * millisecondsInHour,
+    );
   });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '@/test/actions';
 import { buildRoutineItems } from '@/test/builders/routines';
-import { setAppState, setSystemTime } from '@/test/deviceEvents';
+import { resumeAppAt } from '@/test/deviceEvents';
 import { renderApp } from '@/test/renderApp';
 
 async function renderTickedWeeklyItem(now) {
@@ -11,12 +11,6 @@ async function renderTickedWeeklyItem(now) {
   await pressControl('radio', 'Weekly');
   await pressControl('checkbox', 'Trim my nails');
   return adapters;
-}
-
-async function resumeAppAt(localTime) {
-  await setAppState('background');
-  setSystemTime(localTime);
-  await setAppState('active');
 }
 
 describe('acceptance check 7: weekly routine reset', () => {

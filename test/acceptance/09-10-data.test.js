@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton } from '@/test/actions';
+import { pressButton } from '@/test/actions';
+import { deleteAllData } from '@/test/actions/data';
 import { buildSeedRecords } from '@/test/builders/userData';
 import { listTableNames } from '@/test/database';
 import { navigateTo, renderApp } from '@/test/renderApp';
@@ -24,10 +25,7 @@ describe('acceptance check 9: export', () => {
 describe('acceptance check 10: delete all', () => {
   beforeEach(async () => {
     await renderApp({ url: '/tracker', records: buildSeedRecords() });
-    await navigateTo('/settings');
-    await pressButton(/Delete all data/);
-    await enterText('Type DELETE to confirm', 'DELETE');
-    await pressButton('Delete everything');
+    await deleteAllData();
   });
 
   it('returns to onboarding', () => {

@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/test/actions';
-import { enterPin, enterWrongPins, renderLockedApp } from '@/test/actions/lock';
+import { enterNewPin, enterPin, enterWrongPins, renderLockedApp } from '@/test/actions/lock';
 import { advanceTime } from '@/test/deviceEvents';
 import { renderApp, restartApp } from '@/test/renderApp';
 
 async function setPinAndRestart(pin) {
   const adapters = await renderApp({ url: '/settings/lock' });
   await pressButton('Set a PIN');
-  await pressButton('I understand');
-  await enterPin(pin);
-  await enterPin(pin);
+  await enterNewPin(pin);
   await restartApp(adapters);
 }
 

@@ -34,3 +34,9 @@ export async function selectMenuItem(itemName, menuItemName) {
   await pressButton(`Options for ${itemName}`);
   await pressControl('menuitem', menuItemName);
 }
+
+/** Deletes a list item from its overflow menu and confirms the dialog. */
+export async function deleteListItem(itemName) {
+  await selectMenuItem(itemName, 'Delete');
+  await pressButton('Delete');
+}

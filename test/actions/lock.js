@@ -1,6 +1,5 @@
 import { savePin } from '@/db/repositories/lockSecrets';
 import { pressButton } from '@/test/actions';
-import { setAppState } from '@/test/deviceEvents';
 import { createFakeAdapters } from '@/test/fakes/createFakeAdapters';
 import { navigateTo, renderApp } from '@/test/renderApp';
 
@@ -17,13 +16,15 @@ export async function enterWrongPins(attemptCount) {
   await enterPin(WRONG_PIN.repeat(attemptCount));
 }
 
-export async function backgroundAndResumeApp() {
-  await setAppState('background');
-  await setAppState('active');
+/** Accepts the reinstall warning, then enters a PIN and its confirmation. */
+export async function enterNewPin(pin, confirmationPin = pin) {
+  await pressButton('I understand');
+  await enterPin(pin);
+  await enterPin(confirmationPin);
 }
 
 /** Returns fake adapters whose secure store holds the credential for `pin`. */
-export async function buildAdaptersWithPin(pin = DEFAULT_PIN) {
+export async function createAdaptersWithPin(pin = DEFAULT_PIN) {
   const adapters = await createFakeAdapters();
   await savePin(adapters, pin);
   return adapters;
@@ -34,7 +35,7 @@ export async function renderLockedApp({ pin, settings, adapters, ...options } = 
   return renderApp({
     ...options,
     settings: { lockEnabled: true, ...settings },
-    adapters: adapters ?? (await buildAdaptersWithPin(pin)),
+    adapters: adapters ?? (await createAdaptersWithPin(pin)),
   });
 }
 

@@ -15,9 +15,9 @@ export function getCurrentQuestion() {
   };
 }
 
-/** Answers and advances past `count` questions, of which the first `correctCount` are correct. */
-export async function answerQuestions(count, correctCount = count) {
-  for (let index = 0; index < count; index += 1) {
+/** Answers and advances past `questionCount` questions, of which the first `correctCount` are correct. */
+export async function answerQuestions(questionCount, correctCount = questionCount) {
+  for (let index = 0; index < questionCount; index += 1) {
     const { correctOption, incorrectOption } = getCurrentQuestion();
     await pressButton(index < correctCount ? correctOption : incorrectOption);
     await pressButton(/Next question|See your score/);

@@ -2,6 +2,11 @@ import { DEFAULT_CHARACTER } from '@/constants/character';
 import { SCHEMA_VERSION } from '@/constants/schemaVersion';
 import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { DEFAULT_ROUTINES } from '@/db/defaultRecords';
+import { buildGuideProgress } from '@/test/builders/learn';
+import { buildQuestion } from '@/test/builders/questions';
+import { buildQuizAttempt } from '@/test/builders/quiz';
+import { buildStudyTask } from '@/test/builders/study';
+import { buildDayLog, buildPeriod } from '@/test/builders/tracker';
 import { createFakeBlob } from '@/test/fakes/createFakeFiles';
 
 const TIMESTAMP = '2026-03-02T09:00:00.000Z';
@@ -9,37 +14,13 @@ const TIMESTAMP = '2026-03-02T09:00:00.000Z';
 const RECORDS_BY_TABLE = {
   settings: [{ id: 1, ...DEFAULT_SETTINGS, onboarded: true, weekStart: 'sunday' }],
   character: [{ id: 1, ...DEFAULT_CHARACTER, nickname: 'Zee' }],
-  periods: [
-    {
-      id: 'period-1',
-      startDate: '2026-03-01',
-      endDate: '2026-03-05',
-      lastConfirmedDate: null,
-      createdAt: TIMESTAMP,
-    },
-  ],
+  periods: [buildPeriod('2026-03-01', '2026-03-05')],
   dayLogs: [
-    {
-      id: 'log-1',
-      date: '2026-03-02',
-      flow: 'medium',
-      discomforts: ['cramps'],
-      note: 'Leaked in maths',
-      updatedAt: TIMESTAMP,
-    },
+    buildDayLog({ id: 'log-1', flow: 'medium', discomforts: ['cramps'], note: 'Leaked in maths' }),
   ],
-  guideProgress: [{ guideId: 'growth', read: true, readAt: TIMESTAMP }],
-  quizAttempts: [{ id: 'attempt-1', guideId: null, score: 7, takenAt: TIMESTAMP }],
-  questions: [
-    {
-      id: 'question-1',
-      text: 'Can I swim?',
-      forWhom: 'nurse',
-      asked: false,
-      createdAt: TIMESTAMP,
-      sourceCheckerId: null,
-    },
-  ],
+  guideProgress: buildGuideProgress(['growth']),
+  quizAttempts: [buildQuizAttempt({ id: 'attempt-1', score: 7 })],
+  questions: [buildQuestion({ id: 'question-1', text: 'Can I swim?' })],
   routines: DEFAULT_ROUTINES,
   routineItems: [{ id: 'item-1', routineId: 'morning', label: 'Wash my face', order: 0 }],
   routineTicks: [{ id: 'tick-1', itemId: 'item-1', periodKey: '2026-03-02' }],
@@ -47,7 +28,7 @@ const RECORDS_BY_TABLE = {
     { id: 'check-in-1', at: TIMESTAMP, date: '2026-03-02', mood: 4, tags: ['calm'], note: '' },
   ],
   favouriteAffirmations: [{ affirmationId: 'affirmation-01' }],
-  studyTasks: [{ id: 'task-1', title: 'Fractions', subject: 'Maths', due: null, done: false }],
+  studyTasks: [buildStudyTask({ id: 'task-1', subject: 'Maths' })],
   focusSessions: [{ id: 'session-1', startedAt: TIMESTAMP, plannedMinutes: 25, completed: true }],
   focusTimer: [
     {

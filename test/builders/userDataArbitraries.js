@@ -9,7 +9,7 @@ import { ROUTINE_LABELS } from '@/constants/routines';
 import { addDaysToDate } from '@/lib/dates';
 
 const ITEM_IDS = ['item-1', 'item-2', 'item-3'];
-const MIN_CYCLE_DAYS = 20;
+const START_INTERVAL_DAYS = 20;
 
 function createKeyArbitrary(labels) {
   return fc.constantFrom(...Object.keys(labels));
@@ -20,20 +20,20 @@ function createTableArbitrary(columns, selector = (record) => record) {
 }
 
 // The constants are text that SQLite or JSON could mistake for another type or for syntax.
-const text = fc
+const textArbitrary = fc
   .oneof(
     fc.string({ unit: 'binary', maxLength: 10 }),
     fc.constantFrom('007', '1e3', 'null', 'true', '[1]', '{"a": 1}', 'a\r\n"b"\\', "it's 🙂"),
   )
   .filter((value) => value !== '' && value === value.trim() && !value.includes('\u0000'));
-const date = fc.nat(40_000).map((dayCount) => addDaysToDate('2000-01-01', dayCount));
-const timestamp = date.map((value) => `${value}T23:59:59.999Z`);
-const contentId = fc.uuid();
+const dateArbitrary = fc.nat(40_000).map((dayCount) => addDaysToDate('2000-01-01', dayCount));
+const timestampArbitrary = dateArbitrary.map((value) => `${value}T23:59:59.999Z`);
+const contentIdArbitrary = fc.uuid();
 
-const period = fc
-  .tuple(fc.nat(2000), fc.nat(MIN_CYCLE_DAYS - 1), fc.boolean(), timestamp)
+const periodArbitrary = fc
+  .tuple(fc.nat(2000), fc.nat(START_INTERVAL_DAYS - 1), fc.boolean(), timestampArbitrary)
   .map(([cycleIndex, dayCount, hasEnded, createdAt]) => {
-    const startDate = addDaysToDate('2000-01-01', cycleIndex * MIN_CYCLE_DAYS);
+    const startDate = addDaysToDate('2000-01-01', cycleIndex * START_INTERVAL_DAYS);
     const lastDate = addDaysToDate(startDate, dayCount);
     return {
       startDate,
@@ -47,66 +47,69 @@ function createRoutineItemArbitrary(id) {
   return fc.record({
     id: fc.constant(id),
     routineId: createKeyArbitrary(ROUTINE_LABELS),
-    label: text,
+    label: textArbitrary,
     order: fc.nat(),
   });
 }
 
 export const seedRecordsArbitrary = fc.record({
-  periods: fc.uniqueArray(period, { selector: (record) => record.startDate }),
+  periods: fc.uniqueArray(periodArbitrary, { selector: (record) => record.startDate }),
   dayLogs: createTableArbitrary(
     {
-      date,
+      date: dateArbitrary,
       flow: createKeyArbitrary(FLOW_LABELS),
       discomforts: fc.shuffledSubarray(Object.keys(DISCOMFORT_LABELS)),
-      note: fc.option(text, { nil: '' }),
-      updatedAt: timestamp,
+      note: fc.option(textArbitrary, { nil: '' }),
+      updatedAt: timestampArbitrary,
     },
     (record) => record.date,
   ),
   guideProgress: createTableArbitrary(
-    { guideId: contentId, read: fc.boolean(), readAt: fc.option(timestamp) },
+    { guideId: contentIdArbitrary, read: fc.boolean(), readAt: fc.option(timestampArbitrary) },
     (record) => record.guideId,
   ),
   quizAttempts: createTableArbitrary({
-    guideId: fc.option(contentId),
+    guideId: fc.option(contentIdArbitrary),
     score: fc.nat(10),
-    takenAt: timestamp,
+    takenAt: timestampArbitrary,
   }),
   questions: createTableArbitrary(
     {
-      text,
+      text: textArbitrary,
       forWhom: createKeyArbitrary(RECIPIENT_LABELS),
       asked: fc.boolean(),
-      createdAt: timestamp,
-      sourceCheckerId: fc.option(contentId),
+      createdAt: timestampArbitrary,
+      sourceCheckerId: fc.option(contentIdArbitrary),
     },
     (record) => record.sourceCheckerId ?? record,
   ),
   routineItems: fc.tuple(...ITEM_IDS.map(createRoutineItemArbitrary)),
   routineTicks: createTableArbitrary(
-    { itemId: fc.constantFrom(...ITEM_IDS), periodKey: fc.oneof(date, fc.constant('2026-W53')) },
+    {
+      itemId: fc.constantFrom(...ITEM_IDS),
+      periodKey: fc.oneof(dateArbitrary, fc.constant('2026-W53')),
+    },
     (record) => `${record.itemId} ${record.periodKey}`,
   ),
   moodCheckIns: createTableArbitrary({
-    at: timestamp,
-    date,
+    at: timestampArbitrary,
+    date: dateArbitrary,
     mood: fc.integer({ min: 1, max: 5 }),
     tags: fc.shuffledSubarray(Object.keys(MOOD_TAG_LABELS)),
-    note: fc.option(text, { nil: '' }),
+    note: fc.option(textArbitrary, { nil: '' }),
   }),
   favouriteAffirmations: createTableArbitrary(
-    { affirmationId: contentId },
+    { affirmationId: contentIdArbitrary },
     (record) => record.affirmationId,
   ),
   studyTasks: createTableArbitrary({
-    title: text,
-    subject: fc.option(text),
-    due: fc.option(date),
+    title: textArbitrary,
+    subject: fc.option(textArbitrary),
+    due: fc.option(dateArbitrary),
     done: fc.boolean(),
   }),
   focusSessions: createTableArbitrary({
-    startedAt: timestamp,
+    startedAt: timestampArbitrary,
     plannedMinutes: fc.constantFrom(15, 25, 45),
     completed: fc.boolean(),
   }),
@@ -125,5 +128,5 @@ export const settingsArbitrary = fc.record({
 
 export const characterArbitrary = fc.record({
   hairStyle: fc.constantFrom('bob', 'hijab', 'locs'),
-  nickname: text,
+  nickname: textArbitrary,
 });

@@ -2,8 +2,8 @@ import initSqlJs from 'sql.js';
 
 import { SimulatedError } from '@/test/SimulatedError';
 
-function selectRows(engine, source, parameters) {
-  const [result] = engine.exec(source, parameters);
+function selectRows(engine, statement, parameters) {
+  const [result] = engine.exec(statement, parameters);
   return (result?.values ?? []).map((values) =>
     Object.fromEntries(result.columns.map((columnName, index) => [columnName, values[index]])),
   );
@@ -23,11 +23,11 @@ export async function createFakeSqlite(fileBytes) {
   const engine = new Database(fileBytes);
   let failurePattern = null;
 
-  async function executeSql(source, parameters) {
-    if (failurePattern?.test(source)) {
+  async function executeSql(statement, parameters) {
+    if (failurePattern?.test(statement)) {
       throw new SimulatedError(`Statement matches failurePattern ${failurePattern}`);
     }
-    return selectRows(engine, source, parameters);
+    return selectRows(engine, statement, parameters);
   }
 
   return {
@@ -42,7 +42,7 @@ export async function createFakeSqlite(fileBytes) {
       failurePattern = pattern;
     },
     /** Runs SQL outside the app. Booleans are 0 or 1, and arrays are JSON text. */
-    selectRows: (source, parameters) => selectRows(engine, source, parameters),
+    selectRows: (statement, parameters) => selectRows(engine, statement, parameters),
     /** Returns every page of the file, free pages included. */
     getFileBytes: () => engine.export(),
   };

@@ -24,13 +24,13 @@ describe('breathing session', () => {
     ['3', 'Breath 1 of 13'],
     ['4', 'Breath 1 of 17'],
     ['5', 'Breath 1 of 21'],
-  ])('starts a %s min session at "%s"', async (minutes, expectedProgress) => {
+  ])('starts a %s min session at "%s"', async (minutes, expectedProgressText) => {
     await renderApp({ url: '/breathing' });
 
     await pressControl('radio', minutes);
     await pressButton('Start');
 
-    expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
+    expect(screen.getByText(expectedProgressText)).toBeOnTheScreen();
   });
 
   it('shows the instruction of the current phase', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { doublePressControl, pressButton, pressControl, selectMenuItem } from '@/test/actions';
+import { deleteListItem, doublePressControl, pressButton, pressControl } from '@/test/actions';
 import { buildQuestion } from '@/test/builders/questions';
 import { navigateTo, renderApp } from '@/test/renderApp';
 
@@ -130,8 +130,7 @@ describe('saving a checker question', () => {
     await renderAnswer('breast-bud', { records: { questions } });
 
     await pressButton('Open question box');
-    await selectMenuItem('A bump', 'Delete');
-    await pressButton('Delete');
+    await deleteListItem('A bump');
     await pressButton('Back');
 
     expect(screen.getByRole('button', { name: 'Save question' })).toBeOnTheScreen();

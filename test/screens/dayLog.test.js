@@ -70,7 +70,7 @@ describe('day log form', () => {
     ]);
   });
 
-  it('keeps the draft and the stored log when the write fails', async () => {
+  it('shows an error and keeps the draft when the write fails', async () => {
     const { sqlite } = await renderTracker({
       dayLogs: [buildDayLog({ date: '2026-03-10', note: 'Old' })],
     });
@@ -82,10 +82,22 @@ describe('day log form', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('New');
+  });
+
+  it('keeps the stored log when the write fails', async () => {
+    const { sqlite } = await renderTracker({
+      dayLogs: [buildDayLog({ date: '2026-03-10', note: 'Old' })],
+    });
+    await pressCalendarDay('10 March');
+    await enterText('Note', 'New');
+    sqlite.failStatements(/COMMIT/);
+
+    await pressButton('Save');
+
     expect(sqlite.selectRows('SELECT note FROM dayLogs')).toEqual([{ note: 'Old' }]);
   });
 
-  it('counts and validates a note in UTF-16 code units', async () => {
+  it('measures a note in code units for both the counter and the validator', async () => {
     await renderApp({ url: '/forms/day-log?date=2026-03-10' });
     await enterText('Note', `${'a'.repeat(499)}\u{1F600}`);
 
@@ -105,13 +117,13 @@ describe('day log form', () => {
   });
 });
 
-describe('keyboard', () => {
+describe('day log form with the keyboard open', () => {
   afterEach(() => {
     Keyboard.isVisible.mockRestore();
     TextInput.State.currentlyFocusedInput.mockRestore();
   });
 
-  it('scrolls the focused note to 16 points above the bottom of the shrunken viewport', async () => {
+  it('scrolls the focused note to 16 points above the bottom of the resized viewport', async () => {
     await renderApp({ url: '/forms/day-log?date=2026-03-10' });
     const noteLayout = { top: 400, height: 120 };
     jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { doublePressControl, enterText, pressButton } from '@/test/actions';
+import { doublePressControl, pressButton } from '@/test/actions';
+import { deleteAllData, enterDeleteConfirmation } from '@/test/actions/data';
 import { renderUnlockedApp } from '@/test/actions/lock';
 import { buildRecord, buildSeedRecords } from '@/test/builders/userData';
 import { dumpTables, isTextInDatabaseFile } from '@/test/database';
@@ -11,22 +12,11 @@ import { SimulatedError } from '@/test/SimulatedError';
 
 const ONBOARDING_TITLE = 'A quiet place for growing up';
 
-async function openDialog(confirmationText) {
-  await navigateTo('/settings');
-  await pressButton(/Delete all data/);
-  await enterText('Type DELETE to confirm', confirmationText);
-}
-
-async function deleteAllData() {
-  await openDialog('DELETE');
-  await pressButton('Delete everything');
-}
-
-describe('confirmation', () => {
+describe('delete all confirmation', () => {
   it.each(['', 'DELET', 'delete'])('disables deletion for %p', async (text) => {
     await renderApp();
 
-    await openDialog(text);
+    await enterDeleteConfirmation(text);
 
     expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   });
@@ -34,7 +24,7 @@ describe('confirmation', () => {
   it('accepts the trailing space that a keyboard adds', async () => {
     await renderApp();
 
-    await openDialog('DELETE ');
+    await enterDeleteConfirmation('DELETE ');
 
     expect(screen.getByRole('button', { name: 'Delete everything' })).toBeEnabled();
   });
@@ -42,7 +32,7 @@ describe('confirmation', () => {
   it('keeps every row on cancel', async () => {
     const { sqlite } = await renderApp({ records: buildSeedRecords() });
     const expectedTables = dumpTables(sqlite);
-    await openDialog('DELETE');
+    await enterDeleteConfirmation('DELETE');
 
     await pressButton('Cancel');
 
@@ -51,7 +41,7 @@ describe('confirmation', () => {
 
   it('ignores a second tap', async () => {
     await renderApp();
-    await openDialog('DELETE');
+    await enterDeleteConfirmation('DELETE');
 
     await doublePressControl('button', 'Delete everything');
 
@@ -136,13 +126,20 @@ describe('a deletion that fails on the last table', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t delete, try again');
   });
 
-  it('keeps every row and the PIN', async () => {
-    const { sqlite, secureStore } = await renderWithFailingDeletion();
+  it('keeps every row', async () => {
+    const { sqlite } = await renderWithFailingDeletion();
     const expectedTables = dumpTables(sqlite);
 
     await deleteAllData();
 
     expect(dumpTables(sqlite)).toEqual(expectedTables);
+  });
+
+  it('keeps the PIN', async () => {
+    const { secureStore } = await renderWithFailingDeletion();
+
+    await deleteAllData();
+
     expect(secureStore.items.has('pinCredential')).toBe(true);
   });
 
@@ -185,7 +182,7 @@ describe('a deletion whose cleanup fails', () => {
     expect(screen.getByText(ONBOARDING_TITLE)).toBeOnTheScreen();
   });
 
-  it('leaves no note, cached file or PIN after a relaunch', async () => {
+  it('leaves no private data on the device after a relaunch', async () => {
     const adapters = await deleteWithoutCleanup();
 
     await restartApp(adapters);

@@ -47,7 +47,7 @@ describe.each([
   ['corrupt', createCorruptFile, 'Alcove couldn’t open'],
   ['from a newer version', createNewerFile, 'Alcove needs an update'],
 ])('a database that is %s', (_, createFile, expectedTitle) => {
-  it('shows an error screen in place of the app', async () => {
+  it('shows an error screen instead of the app', async () => {
     await launchWithFile(await createFile());
 
     expect(screen.getByRole('heading')).toHaveTextContent(expectedTitle);

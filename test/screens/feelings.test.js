@@ -1,11 +1,11 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
+  deleteListItem,
   doublePressControl,
   enterText,
   pressButton,
   pressControl,
-  selectMenuItem,
 } from '@/test/actions';
 import { buildCheckIn, buildDailyCheckIns } from '@/test/builders/feelings';
 import { advanceTime } from '@/test/deviceEvents';
@@ -123,7 +123,7 @@ describe('check-in form', () => {
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Went swimming');
   });
 
-  it('counts and rejects a pasted note of 301 code units', async () => {
+  it('measures a note in code units for both the counter and the validator', async () => {
     await renderCheckInForm('Good');
     await enterText(NOTE_LABEL, `${'😀'.repeat(149)}"\n\u0000`);
 
@@ -278,8 +278,7 @@ describe('check-in history', () => {
       buildCheckIn({ date: '2026-03-18', time: '08:00' }),
     ]);
 
-    await selectMenuItem('Today, 8:00 am', 'Delete');
-    await pressButton('Delete');
+    await deleteListItem('Today, 8:00 am');
 
     expect(screen.getByText('No check-ins yet')).toBeOnTheScreen();
   });

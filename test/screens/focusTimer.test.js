@@ -30,8 +30,8 @@ async function startBreak() {
   return adapters;
 }
 
-/** Sets the clock and lets the countdown read it. */
-async function moveClockTo(localTime) {
+/** Sets the clock to `localTime`, then runs one tick of the countdown. */
+async function setClockTime(localTime) {
   setSystemTime(localTime);
   await advanceTime(250);
 }
@@ -54,14 +54,14 @@ describe('focus timer controls', () => {
     await pressControl('radio', presetName);
     await pressButton(/^Start (focus|break)$/);
 
-    await moveClockTo('2026-03-18T09:01');
+    await setClockTime('2026-03-18T09:01');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('resumes from the paused remainder', async () => {
     await startFocusBlock();
-    await moveClockTo('2026-03-18T09:10');
+    await setClockTime('2026-03-18T09:10');
     await pressButton('Pause');
     setSystemTime('2026-03-18T10:00');
 
@@ -81,7 +81,7 @@ describe('focus timer controls', () => {
 
   it('starts a break from a finished focus block', async () => {
     await startFocusBlock();
-    await moveClockTo('2026-03-18T09:25');
+    await setClockTime('2026-03-18T09:25');
 
     await pressButton('Start break');
 
@@ -117,17 +117,17 @@ describe('focus sessions', () => {
   it('records a completed block', async () => {
     const { sqlite } = await startFocusBlock();
 
-    await moveClockTo('2026-03-18T09:25');
+    await setClockTime('2026-03-18T09:25');
 
     expect(sqlite.selectRows(SELECT_SESSIONS_SQL)).toEqual([COMPLETED_SESSION]);
   });
 
   it('records nothing for a reset block', async () => {
     const { sqlite } = await startFocusBlock();
-    await moveClockTo('2026-03-18T09:24');
+    await setClockTime('2026-03-18T09:24');
 
     await pressButton('Reset');
-    await moveClockTo('2026-03-18T09:30');
+    await setClockTime('2026-03-18T09:30');
 
     expect(sqlite.selectRows(SELECT_SESSIONS_SQL)).toEqual([]);
   });
@@ -135,7 +135,7 @@ describe('focus sessions', () => {
   it('records nothing for a finished break', async () => {
     const { sqlite } = await startBreak();
 
-    await moveClockTo('2026-03-18T09:05');
+    await setClockTime('2026-03-18T09:05');
 
     expect(screen.getByText('Break finished')).toBeOnTheScreen();
     expect(sqlite.selectRows(SELECT_SESSIONS_SQL)).toEqual([]);
@@ -144,7 +144,7 @@ describe('focus sessions', () => {
   it('records a block on dismissal if the write failed when it finished', async () => {
     const { sqlite } = await startFocusBlock();
     sqlite.failStatements(/INSERT INTO focusSessions/);
-    await moveClockTo('2026-03-18T09:25');
+    await setClockTime('2026-03-18T09:25');
     sqlite.failStatements(null);
 
     await pressButton('Done');
@@ -201,7 +201,7 @@ describe('focus timer across a restart', () => {
 
   it('keeps a paused remainder', async () => {
     const adapters = await startFocusBlock();
-    await moveClockTo('2026-03-18T09:10');
+    await setClockTime('2026-03-18T09:10');
     await pressButton('Pause');
 
     await restartAppAt(adapters, '2026-03-18T12:00');
@@ -214,7 +214,7 @@ describe('focus timer after the clock moves back a year', () => {
   it('counts down from the planned duration', async () => {
     await startFocusBlock();
 
-    await moveClockTo('2025-03-18T09:00');
+    await setClockTime('2025-03-18T09:00');
     await advanceTime(2000);
 
     expect(screen.getByText('24:58')).toBeOnTheScreen();
@@ -248,7 +248,7 @@ describe('focus timer on the device', () => {
   it('releases the wake lock when the block finishes', async () => {
     const { wakeLock } = await startFocusBlock();
 
-    await moveClockTo('2026-03-18T09:25');
+    await setClockTime('2026-03-18T09:25');
 
     expect(wakeLock.releaseLock).toHaveBeenCalledTimes(1);
   });
@@ -262,7 +262,7 @@ describe('focus timer on the device', () => {
   it('plays one haptic pulse when the block finishes', async () => {
     const { haptics } = await startFocusBlock();
 
-    await moveClockTo('2026-03-18T09:25');
+    await setClockTime('2026-03-18T09:25');
 
     expect(haptics.playPulse).toHaveBeenCalledTimes(1);
   });
@@ -281,7 +281,7 @@ describe('focus timer after the study zone closes', () => {
     await startFocusBlock();
     await pressButton('Back');
 
-    await moveClockTo('2026-03-18T09:25');
+    await setClockTime('2026-03-18T09:25');
 
     expect(screen.getByText('Focus time is up')).toBeOnTheScreen();
   });

@@ -23,13 +23,13 @@ function getReadCheckbox() {
 }
 
 // Both events bubble from the checkbox: the first to the footer, the second to the scroll view.
-async function scrollToOffset(y) {
+async function scrollToOffset(offsetY) {
   await fireEventAsync(getReadCheckbox(), 'layout', {
     nativeEvent: { layout: { height: FOOTER_HEIGHT } },
   });
   await fireEventAsync.scroll(getReadCheckbox(), {
     nativeEvent: {
-      contentOffset: { y },
+      contentOffset: { y: offsetY },
       contentSize: { height: CONTENT_HEIGHT },
       layoutMeasurement: { height: VIEWPORT_HEIGHT },
     },
@@ -127,7 +127,7 @@ describe('glossary links', () => {
     expect(screen).toHavePathname('/guides/first-period');
   });
 
-  it('leaves touches on a definition to its scroll view', async () => {
+  it('does not claim the touch responder from the scroll view of a definition', async () => {
     await renderGuide('first-period');
 
     await pressControl('link', 'womb');

@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '@/test/actions';
+import { pressButton } from '@/test/actions';
 import { renderFatalErrorScreen } from '@/test/actions/errors';
+import { selectCountry } from '@/test/actions/help';
 import { navigateTo, renderApp, restartApp } from '@/test/renderApp';
 
 async function renderHelpInRegion(regionCode) {
   const { locale } = await renderApp();
   locale.getRegionCode.mockReturnValue(regionCode);
   await navigateTo('/help');
-}
-
-async function selectCountry(countryName) {
-  await pressButton(/Country for helplines/);
-  await pressControl('radio', countryName);
 }
 
 describe('opening Get help', () => {
@@ -114,7 +110,7 @@ describe('help topics', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('shows the teacher card in place of the rest of the screen', async () => {
+  it('shows the teacher card instead of the rest of the screen', async () => {
     await renderApp({ url: '/help' });
     await pressButton('Help at school');
 

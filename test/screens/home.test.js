@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { getAffirmationForDate } from '@/lib/feelings/affirmations';
-import { enterText, pressButton, pressControl, selectMenuItem } from '@/test/actions';
+import { deleteListItem, enterText, pressButton, pressControl } from '@/test/actions';
 import { buildQuestion } from '@/test/builders/questions';
 import { buildRoutineItems } from '@/test/builders/routines';
-import { advanceTime, setAppState, setSystemTime } from '@/test/deviceEvents';
+import { buildPeriods } from '@/test/builders/tracker';
+import { advanceTime, resumeAppAt } from '@/test/deviceEvents';
 import { navigateTo, renderApp } from '@/test/renderApp';
 
 const FIRST_USE_PROMPT = 'Start by exploring a guide.';
@@ -20,10 +20,8 @@ describe('Home greeting', () => {
 
   it('follows the clock on return to the foreground', async () => {
     await renderApp({ now: '2026-03-18T09:00' });
-    await setAppState('background');
-    setSystemTime('2026-03-18T19:00');
 
-    await setAppState('active');
+    await resumeAppAt('2026-03-18T19:00');
 
     expect(screen.getByText('Good evening')).toBeOnTheScreen();
   });
@@ -41,7 +39,9 @@ describe('Home greeting', () => {
     async (now) => {
       await renderApp({ now });
 
-      expect(screen.getByText(`“${getAffirmationForDate('2026-03-18').text}”`)).toBeOnTheScreen();
+      expect(
+        screen.getByText('“I can make a mistake and still be a good person.”'),
+      ).toBeOnTheScreen();
     },
   );
 });
@@ -69,8 +69,7 @@ describe('Home with nothing saved', () => {
   it('shows the first-use prompt again after the only record is deleted', async () => {
     await renderApp({ records: { questions: [buildQuestion({ text: 'Can I swim?' })] } });
     await navigateTo('/questions');
-    await selectMenuItem('Can I swim?', 'Delete');
-    await pressButton('Delete');
+    await deleteListItem('Can I swim?');
 
     await pressButton('Back');
 
@@ -86,7 +85,7 @@ describe('daily routine progress', () => {
     ...buildRoutineItems('weekly', ['Trim nails']),
   ];
   const routineTicks = [{ itemId: 'Wash', periodKey: '2026-03-18' }];
-  const periods = [{ startDate: '2026-03-17', createdAt: '2026-03-17T09:00:00.000Z' }];
+  const periods = buildPeriods(['2026-03-17']);
 
   it('counts the morning and evening routines on Home', async () => {
     await renderApp({ records: { routineItems, routineTicks } });

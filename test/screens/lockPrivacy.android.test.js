@@ -5,13 +5,8 @@ import { redirectSystemPath } from '@/app/+native-intent';
 import { announceMessage } from '@/components/ui/feedback/announcements';
 import { showErrorToast } from '@/components/ui/feedback/toast';
 import { enterText, pressButton } from '@/test/actions';
-import {
-  backgroundAndResumeApp,
-  enterPin,
-  renderLockedApp,
-  renderUnlockedApp,
-} from '@/test/actions/lock';
-import { advanceTime, pressHardwareBack } from '@/test/deviceEvents';
+import { enterPin, renderLockedApp, renderUnlockedApp } from '@/test/actions/lock';
+import { advanceTime, backgroundAndResumeApp, pressHardwareBack } from '@/test/deviceEvents';
 import { navigateTo } from '@/test/renderApp';
 import { SimulatedError } from '@/test/SimulatedError';
 

@@ -3,20 +3,20 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { doublePressControl, pressButton } from '@/test/actions';
 import {
-  backgroundAndResumeApp,
-  buildAdaptersWithPin,
+  createAdaptersWithPin,
   enterPin,
   enterWrongPins,
   renderLockedApp,
   renderUnlockedApp,
 } from '@/test/actions/lock';
-import { advanceTime, setAppState, setSystemTime } from '@/test/deviceEvents';
+import {
+  advanceTime,
+  backgroundAndResumeApp,
+  setAppState,
+  setSystemTime,
+} from '@/test/deviceEvents';
 import { renderApp, restartApp } from '@/test/renderApp';
 import { SimulatedError } from '@/test/SimulatedError';
-
-function queryHomeTab() {
-  return screen.queryByRole('tab', { name: 'Home' });
-}
 
 describe('keypad', () => {
   it('shows an error for a wrong PIN', async () => {
@@ -46,10 +46,10 @@ describe('keypad', () => {
     await pressButton('Delete last number');
     await enterPin('80');
 
-    expect(queryHomeTab()).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
-  it('counts a double press of the last digit as one attempt', async () => {
+  it('counts a double tap on the last digit as one attempt', async () => {
     await renderLockedApp();
     await enterWrongPins(3);
     await enterPin('111');
@@ -139,7 +139,7 @@ describe('screens that need no PIN', () => {
     expect(screen.getByRole('button', { name: /Help at school/ })).toBeCollapsed();
   });
 
-  it('keeps Get help open while the user leaves to dial a number', async () => {
+  it('keeps Get help open on return to the foreground', async () => {
     await renderLockedApp();
     await pressButton('Get help');
 
@@ -151,7 +151,7 @@ describe('screens that need no PIN', () => {
 
 describe('reinstall with the previous Keychain values', () => {
   async function renderReinstalledApp() {
-    return renderApp({ adapters: await buildAdaptersWithPin(), settings: { onboarded: false } });
+    return renderApp({ adapters: await createAdaptersWithPin(), settings: { onboarded: false } });
   }
 
   it('opens onboarding with no PIN prompt', async () => {
@@ -170,7 +170,7 @@ describe('reinstall with the previous Keychain values', () => {
 
 describe('secure store failures', () => {
   async function renderAfterFailedRead() {
-    const adapters = await buildAdaptersWithPin();
+    const adapters = await createAdaptersWithPin();
     adapters.secureStore.getItem.mockRejectedValueOnce(new SimulatedError('getItem failed'));
     await renderLockedApp({ adapters });
   }
@@ -179,7 +179,7 @@ describe('secure store failures', () => {
     await renderAfterFailedRead();
 
     expect(screen.getByText('Couldn’t check the lock')).toBeOnTheScreen();
-    expect(queryHomeTab()).not.toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Home' })).not.toBeOnTheScreen();
   });
 
   it('shows the keypad after a successful retry', async () => {
@@ -213,120 +213,6 @@ describe('secure store failures', () => {
     await setAppState('background');
 
     expect(secureStore.getItem).not.toHaveBeenCalled();
-  });
-});
-
-describe('biometric unlock', () => {
-  async function renderWithFaceEnrolled({ isEnabled = true, isMatch = false } = {}) {
-    const adapters = await buildAdaptersWithPin('2580');
-    adapters.biometrics.getEnrolledType.mockResolvedValue('face');
-    adapters.biometrics.authenticateUser.mockResolvedValue(isMatch);
-    return renderLockedApp({ adapters, settings: { biometrics: isEnabled } });
-  }
-
-  async function authenticateInBackground() {
-    const { biometrics } = await renderWithFaceEnrolled();
-    biometrics.authenticateUser.mockReturnValue(
-      new Promise((resolve) => setTimeout(resolve, 100, true)),
-    );
-    await pressButton('Unlock with your face');
-    await setAppState('background');
-    await advanceTime(100);
-  }
-
-  it('unlocks from the automatic prompt', async () => {
-    await renderWithFaceEnrolled({ isMatch: true });
-
-    expect(queryHomeTab()).toBeOnTheScreen();
-  });
-
-  it('does not prompt while the setting is off', async () => {
-    const { biometrics } = await renderWithFaceEnrolled({ isEnabled: false });
-
-    expect(biometrics.authenticateUser).not.toHaveBeenCalled();
-  });
-
-  it('does not prompt in the background', async () => {
-    const { biometrics } = await renderWithFaceEnrolled({ isMatch: true });
-    biometrics.authenticateUser.mockClear();
-
-    await setAppState('background');
-
-    expect(biometrics.authenticateUser).not.toHaveBeenCalled();
-  });
-
-  it('prompts again for the next lock', async () => {
-    const { biometrics } = await renderWithFaceEnrolled({ isMatch: true });
-
-    await backgroundAndResumeApp();
-
-    expect(biometrics.authenticateUser).toHaveBeenCalledTimes(2);
-  });
-
-  it.each(['inactive', 'background'])(
-    'does not repeat a cancelled prompt on return from the %s state',
-    async (appState) => {
-      const { biometrics } = await renderWithFaceEnrolled({ isMatch: false });
-
-      await setAppState(appState);
-      await setAppState('active');
-
-      expect(biometrics.authenticateUser).toHaveBeenCalledTimes(1);
-    },
-  );
-
-  it('accepts the PIN after a cancelled prompt', async () => {
-    await renderWithFaceEnrolled({ isMatch: false });
-
-    await enterPin('2580');
-
-    expect(queryHomeTab()).toBeOnTheScreen();
-  });
-
-  it('suggests an export before reinstalling for a forgotten PIN', async () => {
-    await renderWithFaceEnrolled();
-
-    await pressButton('Forgot PIN?');
-
-    expect(
-      screen.getByText(/still unlock with your face. Then choose Export data/),
-    ).toBeOnTheScreen();
-  });
-
-  it('removes its key once nothing is enrolled', async () => {
-    const { biometrics } = await renderWithFaceEnrolled();
-
-    biometrics.getEnrolledType.mockResolvedValue(null);
-    await backgroundAndResumeApp();
-
-    expect(screen.queryByRole('button', { name: /^Unlock with/ })).not.toBeOnTheScreen();
-  });
-
-  it('does not prompt on a launch during a lockout', async () => {
-    const adapters = await renderWithFaceEnrolled();
-    await enterWrongPins(5);
-    adapters.biometrics.authenticateUser.mockClear();
-
-    await restartApp(adapters);
-
-    expect(adapters.biometrics.authenticateUser).not.toHaveBeenCalled();
-  });
-
-  it('unlocks when the prompt itself paused the activity', async () => {
-    await authenticateInBackground();
-
-    await setAppState('active');
-
-    expect(queryHomeTab()).toBeOnTheScreen();
-  });
-
-  it('stays locked when the app resumes long after the match', async () => {
-    await authenticateInBackground();
-
-    await advanceTime(5000);
-    await setAppState('active');
-
-    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
   });
 });
 

@@ -1,21 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '@/test/actions';
-import {
-  backgroundAndResumeApp,
-  buildAdaptersWithPin,
-  enterPin,
-  enterWrongPins,
-  renderUnlockedApp,
-} from '@/test/actions/lock';
+import { pressButton } from '@/test/actions';
+import { enterNewPin, enterPin, enterWrongPins, renderUnlockedApp } from '@/test/actions/lock';
+import { backgroundAndResumeApp } from '@/test/deviceEvents';
 import { renderApp, restartApp } from '@/test/renderApp';
 import { SimulatedError } from '@/test/SimulatedError';
-
-async function enterNewPin(firstPin, secondPin = firstPin) {
-  await pressButton('I understand');
-  await enterPin(firstPin);
-  await enterPin(secondPin);
-}
 
 describe('setting a PIN', () => {
   async function renderSetPinForm() {
@@ -164,65 +153,5 @@ describe('verifying the current PIN', () => {
     await enterWrongPins(1);
 
     expect(screen.getByText('Try again in 30 seconds')).toBeOnTheScreen();
-  });
-});
-
-describe('biometrics switch', () => {
-  async function renderWithFingerprintEnrolled(settings) {
-    const adapters = await buildAdaptersWithPin('2580');
-    adapters.biometrics.getEnrolledType.mockResolvedValue('fingerprint');
-    return renderUnlockedApp({ adapters, settings, pin: '2580', url: '/settings/lock' });
-  }
-
-  async function enableBiometrics() {
-    await pressControl('switch', /Quick unlock/);
-    await pressButton('Turn on');
-    await enterPin('2580');
-  }
-
-  it('is absent when nothing is enrolled', async () => {
-    await renderUnlockedApp({ url: '/settings/lock' });
-
-    expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
-  });
-
-  it('stays visible while it is on with nothing enrolled', async () => {
-    await renderUnlockedApp({ url: '/settings/lock', settings: { biometrics: true } });
-
-    expect(screen.getByRole('switch', { name: /Quick unlock/ })).toBeChecked();
-  });
-
-  it('warns that anyone enrolled on the phone can unlock', async () => {
-    await renderWithFingerprintEnrolled();
-
-    await pressControl('switch', /Quick unlock/);
-
-    expect(screen.getByText(/Anyone whose face or fingerprint is saved/)).toBeOnTheScreen();
-  });
-
-  it('turns on after the PIN and a successful prompt', async () => {
-    const { biometrics } = await renderWithFingerprintEnrolled();
-    biometrics.authenticateUser.mockResolvedValue(true);
-
-    await enableBiometrics();
-
-    expect(screen.getByRole('switch')).toBeChecked();
-  });
-
-  it('stays off when the prompt is refused', async () => {
-    const { biometrics } = await renderWithFingerprintEnrolled();
-    biometrics.authenticateUser.mockResolvedValue(false);
-
-    await enableBiometrics();
-
-    expect(screen.getByRole('switch')).not.toBeChecked();
-  });
-
-  it('turns off without the PIN', async () => {
-    await renderWithFingerprintEnrolled({ biometrics: true });
-
-    await pressControl('switch', /Quick unlock/);
-
-    expect(screen.getByRole('switch')).not.toBeChecked();
   });
 });

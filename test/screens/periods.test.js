@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { doublePressControl, pressButton, selectMenuItem } from '@/test/actions';
+import { deleteListItem, doublePressControl, pressButton, selectMenuItem } from '@/test/actions';
 import {
   listMarkedDays,
   pressCalendarDay,
@@ -75,8 +75,7 @@ describe('a start that a time zone change puts in the future', () => {
   });
 
   it('can be deleted', async () => {
-    await selectMenuItem('From 18 Mar', 'Delete');
-    await pressButton('Delete');
+    await deleteListItem('From 18 Mar');
 
     expect(listMarkedDays('period')).toEqual([]);
   });
@@ -176,7 +175,7 @@ describe('period form', () => {
     expect(listMarkedDays('period')).toEqual([2, 3, 4]);
   });
 
-  it('invents no end date for a period that was open for 30 days', async () => {
+  it('stores no end date for a period that was open for 30 days', async () => {
     const { sqlite } = await renderTracker({ periods: buildPeriods(['2026-03-01']) });
 
     await submitPeriodForm('31 March');
@@ -267,8 +266,7 @@ describe('deleting a period', () => {
       dayLogs: [buildDayLog({ date: '2026-03-02' })],
     });
 
-    await selectMenuItem('1 – 5 Mar', 'Delete');
-    await pressButton('Delete');
+    await deleteListItem('1 – 5 Mar');
 
     expect(listMarkedDays('has a log')).toEqual([2]);
   });
@@ -276,8 +274,7 @@ describe('deleting a period', () => {
   it('reopens an earlier period with no end date', async () => {
     await renderTracker({ periods: buildPeriods(['2026-03-01', '2026-03-29']) });
 
-    await selectMenuItem('From 29 Mar', 'Delete');
-    await pressButton('Delete');
+    await deleteListItem('From 29 Mar');
 
     expect(listMarkedDays('period')).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
   });

@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
+  deleteListItem,
   doublePressControl,
   enterText,
   pressButton,
@@ -102,8 +103,7 @@ describe('planner list', () => {
   it('deletes a task after confirmation', async () => {
     await renderPlanner([buildStudyTask({ title: 'Fractions' })]);
 
-    await selectMenuItem('Fractions', 'Delete');
-    await pressButton('Delete');
+    await deleteListItem('Fractions');
 
     expect(screen.queryByText('Fractions')).not.toBeOnTheScreen();
   });
@@ -166,19 +166,32 @@ describe('task form', () => {
     expect(screen.getByRole('button', { name: 'Due date: Thursday 19 March' })).toBeOnTheScreen();
   });
 
-  it('edits a task and clears its optional fields', async () => {
+  it('edits the title of a task', async () => {
     const { sqlite } = await renderPlanner([
       buildStudyTask({ title: 'Fractions', subject: 'Maths', due: '2026-03-20' }),
     ]);
 
     await selectMenuItem('Fractions', 'Edit');
     await enterText('Task', 'Decimals');
+    await pressButton('Save');
+
+    expect(sqlite.selectRows(SELECT_TASKS_SQL)).toEqual([
+      { title: 'Decimals', subject: 'Maths', due: '2026-03-20' },
+    ]);
+  });
+
+  it('clears the optional fields of a task', async () => {
+    const { sqlite } = await renderPlanner([
+      buildStudyTask({ title: 'Fractions', subject: 'Maths', due: '2026-03-20' }),
+    ]);
+
+    await selectMenuItem('Fractions', 'Edit');
     await enterText('Subject (optional)', '  ');
     await pressButton('Clear due date');
     await pressButton('Save');
 
     expect(sqlite.selectRows(SELECT_TASKS_SQL)).toEqual([
-      { title: 'Decimals', subject: null, due: null },
+      { title: 'Fractions', subject: null, due: null },
     ]);
   });
 

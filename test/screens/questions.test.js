@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  deleteListItem,
   doublePressControl,
   enterText,
   pressButton,
@@ -60,8 +61,7 @@ describe('question list', () => {
   it('deletes a question after confirmation', async () => {
     await renderQuestionBox([buildQuestion({ text: 'Can I swim?' })]);
 
-    await selectMenuItem('Can I swim?', 'Delete');
-    await pressButton('Delete');
+    await deleteListItem('Can I swim?');
 
     expect(screen.queryByText('Can I swim?')).not.toBeOnTheScreen();
   });

@@ -101,12 +101,19 @@ describe('quiz question', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 480, animated: true });
   });
 
-  it('shows the position and the score so far', async () => {
+  it('shows the question number', async () => {
     await renderSkinQuiz();
 
     await answerQuestions(3, 2);
 
     expect(screen.getByText('Question 4 of 10')).toBeOnTheScreen();
+  });
+
+  it('shows the running score', async () => {
+    await renderSkinQuiz();
+
+    await answerQuestions(3, 2);
+
     expect(screen.getByText('2 right')).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import {
+  deleteListItem,
   doublePressControl,
   enterText,
   pressButton,
@@ -29,7 +30,7 @@ async function renderDraft(label) {
   return adapters;
 }
 
-function getItemLabels() {
+function listItemLabels() {
   return screen
     .getAllByRole('checkbox')
     .map((checkbox) => within(checkbox).getByText(/./).props.children);
@@ -129,7 +130,7 @@ describe('routine suggestions', () => {
 
     await pressButton('Add suggested');
 
-    expect(getItemLabels()[0]).toBe(expectedLabel);
+    expect(listItemLabels()[0]).toBe(expectedLabel);
   });
 
   it('offers none on a list that has an item', async () => {
@@ -143,7 +144,7 @@ describe('routine suggestions', () => {
 
     await doublePressControl('button', 'Add suggested');
 
-    expect(getItemLabels()).toHaveLength(5);
+    expect(listItemLabels()).toHaveLength(5);
   });
 });
 
@@ -156,7 +157,7 @@ describe('routine items', () => {
     await enterText('What to do', 'Read');
     await pressButton('Save');
 
-    expect(getItemLabels()).toEqual(['Shower', 'Read']);
+    expect(listItemLabels()).toEqual(['Shower', 'Read']);
   });
 
   it('renames an item in its position', async () => {
@@ -166,24 +167,22 @@ describe('routine items', () => {
     await enterText('What to do', 'Shower');
     await pressButton('Save');
 
-    expect(getItemLabels()).toEqual(['Shower', 'Brush']);
+    expect(listItemLabels()).toEqual(['Shower', 'Brush']);
   });
 
   it('deletes an item after confirmation', async () => {
     await renderMorningRoutine(['Wash', 'Brush']);
 
-    await selectMenuItem('Wash', 'Delete');
-    await pressButton('Delete');
+    await deleteListItem('Wash');
 
-    expect(getItemLabels()).toEqual(['Brush']);
+    expect(listItemLabels()).toEqual(['Brush']);
   });
 
   it('deletes the ticks of a deleted item', async () => {
     const { sqlite } = await renderMorningRoutine(['Wash']);
     await pressControl('checkbox', 'Wash');
 
-    await selectMenuItem('Wash', 'Delete');
-    await pressButton('Delete');
+    await deleteListItem('Wash');
 
     expect(sqlite.selectRows('SELECT * FROM routineTicks')).toEqual([]);
   });
@@ -205,16 +204,14 @@ describe('routine items', () => {
     expect(screen.getByText('501 / 60')).toBeOnTheScreen();
   });
 
-  it.each([
-    ['60 code units of emoji', '🌙'.repeat(30), '🌙'.repeat(30)],
-    ['quotes and a newline', `Mum's "list"\nfirst`, `Mum's "list"\nfirst`],
-    ['the text on both sides of a NUL', 'Wash\u0000 up', 'Wash up'],
-  ])('stores %s', async (_, label, expectedLabel) => {
-    const { sqlite } = await renderDraft(label);
+  it('stores a label of 60 code units with emoji, quotes and a newline, without its NUL', async () => {
+    const { sqlite } = await renderDraft(`"'\u0000\n${'🌙'.repeat(28)}`);
 
     await pressButton('Save');
 
-    expect(sqlite.selectRows('SELECT label FROM routineItems')).toEqual([{ label: expectedLabel }]);
+    expect(sqlite.selectRows('SELECT label FROM routineItems')).toEqual([
+      { label: `"'\n${'🌙'.repeat(28)}` },
+    ]);
   });
 
   it.each(['/routines?kind=monthly', '/forms/routine-item?id=unknown'])(
@@ -233,7 +230,7 @@ describe('routine order', () => {
 
     await selectMenuItem('Pack', 'Move up');
 
-    expect(getItemLabels()).toEqual(['Wash', 'Pack', 'Brush']);
+    expect(listItemLabels()).toEqual(['Wash', 'Pack', 'Brush']);
   });
 
   it.each([
@@ -244,7 +241,7 @@ describe('routine order', () => {
 
     await performAccessibilityAction('checkbox', 'Brush', actionName);
 
-    expect(getItemLabels()).toEqual(expectedLabels);
+    expect(listItemLabels()).toEqual(expectedLabels);
   });
 
   it('applies an accessibility action in reorder mode', async () => {
@@ -254,7 +251,7 @@ describe('routine order', () => {
     await performAccessibilityAction('listitem', /Wash/, 'moveDown');
     await pressButton('Done');
 
-    expect(getItemLabels()).toEqual(['Brush', 'Wash', 'Pack']);
+    expect(listItemLabels()).toEqual(['Brush', 'Wash', 'Pack']);
   });
 
   it.each([
@@ -285,6 +282,6 @@ describe('routine order', () => {
 
     await restartApp(adapters, '/routines');
 
-    expect(getItemLabels()).toEqual(['Wash', 'Brush', 'Pack']);
+    expect(listItemLabels()).toEqual(['Wash', 'Brush', 'Pack']);
   });
 });

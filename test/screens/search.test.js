@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton, pressControl } from '@/test/actions';
+import { isTextInDatabaseFile } from '@/test/database';
 import { renderApp } from '@/test/renderApp';
 
 const LEARN_SEARCH_LABEL = 'Search guides, questions and words';
@@ -70,7 +71,7 @@ describe('search in the checker', () => {
 
     await pressButton(/white flakes/);
 
-    expect(Buffer.from(sqlite.getFileBytes()).includes('dandruff')).toBe(false);
+    expect(isTextInDatabaseFile(sqlite, 'dandruff')).toBe(false);
   });
 });
 
@@ -79,7 +80,7 @@ describe('search fallback', () => {
     ['verrucas', 'Nothing found'],
     ['why do I', 'Keep typing'],
     ['dandruff', 'Not what you meant?'],
-  ])('is titled for the query "%s"', async (query, expectedTitle) => {
+  ])('for the query "%s" has the title "%s"', async (query, expectedTitle) => {
     await renderCheckerSearch(query);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();

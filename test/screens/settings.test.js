@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '@/test/actions';
+import { selectCountry } from '@/test/actions/help';
 import { renderUnlockedApp } from '@/test/actions/lock';
 import { buildPeriods } from '@/test/builders/tracker';
 import { navigateTo, renderApp, restartApp } from '@/test/renderApp';
@@ -80,8 +81,7 @@ describe('changing a setting', () => {
   it('applies the help country at once', async () => {
     await renderApp({ url: '/settings' });
 
-    await pressButton(/Country for helplines/);
-    await pressControl('radio', 'Australia');
+    await selectCountry('Australia');
     await navigateTo('/help');
 
     expect(screen.getByText('Call 000')).toBeOnTheScreen();

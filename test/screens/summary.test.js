@@ -6,7 +6,7 @@ import { buildDayLog, buildPeriod } from '@/test/builders/tracker';
 import { renderApp } from '@/test/renderApp';
 import { SimulatedError } from '@/test/SimulatedError';
 
-const records = {
+const RECORDS = {
   periods: [buildPeriod('2026-03-01', '2026-03-05')],
   dayLogs: [buildDayLog({ date: '2026-03-02', note: 'Private note' })],
   questions: [
@@ -19,7 +19,7 @@ const records = {
 let files;
 
 beforeEach(async () => {
-  ({ files } = await renderApp({ url: '/history', records }));
+  ({ files } = await renderApp({ url: '/history', records: RECORDS }));
   await pressButton(/Summary for a nurse or doctor/);
 });
 

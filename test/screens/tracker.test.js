@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '@/test/actions';
 import { listMarkedDays, renderTracker } from '@/test/actions/tracker';
 import { buildPeriod, buildPeriods } from '@/test/builders/tracker';
-import { setAppState, setSystemTime } from '@/test/deviceEvents';
+import { resumeAppAt } from '@/test/deviceEvents';
 import { renderApp } from '@/test/renderApp';
 
 const LATE_MESSAGE = 'Your period may be late; timing varies, especially in the first years.';
@@ -38,10 +38,8 @@ describe('calendar', () => {
 
   it('moves today on return to the foreground', async () => {
     await renderTracker({ today: '2026-03-31' });
-    await setAppState('background');
-    setSystemTime('2026-04-02T08:00');
 
-    await setAppState('active');
+    await resumeAppAt('2026-04-02T08:00');
 
     expect(screen.getByLabelText('Thursday 2 April, today')).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { doublePressControl, enterText, pressButton, pressControl } from '@/test/actions';
-import { backgroundAndResumeApp, enterPin, renderUnlockedApp } from '@/test/actions/lock';
-import { buildExportBlob, buildRecord, buildSeedRecords } from '@/test/builders/userData';
+import { enterPin, renderUnlockedApp } from '@/test/actions/lock';
+import { buildExportBlob, buildRecord } from '@/test/builders/userData';
 import { dumpTables } from '@/test/database';
 import { setAppState } from '@/test/deviceEvents';
 import { navigateTo, renderApp, restartApp } from '@/test/renderApp';
@@ -32,105 +32,6 @@ async function restoreFile(files, overrides) {
   await chooseFile(files, buildExportBlob(overrides));
   await confirmRestore();
 }
-
-describe('export', () => {
-  it('warns that anyone with the file can read it', async () => {
-    await renderApp({ url: '/settings/export' });
-
-    expect(screen.getByText('Anyone with the file can read it')).toBeOnTheScreen();
-  });
-
-  it('counts the records that the file will hold', async () => {
-    const records = { periods: [buildRecord('periods')], dayLogs: [buildRecord('dayLogs')] };
-
-    await renderApp({ url: '/settings/export', records });
-
-    expect(screen.getByText('1 period · 1 day log')).toBeOnTheScreen();
-  });
-
-  it('is busy until the share sheet closes', async () => {
-    const { files } = await renderApp({ url: '/settings/export' });
-    files.shareJsonFile.mockReturnValueOnce(createDeferred().promise);
-
-    await pressButton('Export my data');
-
-    expect(screen.getByRole('button', { name: 'Making your file…' })).toBeBusy();
-  });
-
-  it('shows no message and changes no row once the share sheet closes', async () => {
-    const { sqlite } = await renderApp({ url: '/settings/export', records: buildSeedRecords() });
-    const expectedTextCount = screen.getAllByText(/./).length;
-    const expectedTables = dumpTables(sqlite);
-
-    await pressButton('Export my data');
-
-    expect(screen.getAllByText(/./)).toHaveLength(expectedTextCount);
-    expect(dumpTables(sqlite)).toEqual(expectedTables);
-  });
-
-  it('opens one share sheet on a double tap', async () => {
-    const { files } = await renderApp({ url: '/settings/export' });
-
-    await doublePressControl('button', 'Export my data');
-
-    expect(files.shareJsonFile).toHaveBeenCalledTimes(1);
-  });
-
-  it('shows an error when the disk is full', async () => {
-    const { files } = await renderApp({ url: '/settings/export' });
-    files.shareJsonFile.mockRejectedValueOnce(new SimulatedError('No space left on device'));
-
-    await pressButton('Export my data');
-
-    expect(screen.getByText(/Couldn’t export/)).toBeOnTheScreen();
-  });
-
-  it('omits the PIN hash and salt', async () => {
-    const { files, secureStore } = await renderUnlockedApp({ url: '/settings/export' });
-    const { hash, salt } = JSON.parse(secureStore.items.get('pinCredential'));
-
-    await pressButton('Export my data');
-
-    expect(files.cachedFiles[0].text).not.toContain(hash);
-    expect(files.cachedFiles[0].text).not.toContain(salt);
-  });
-
-  it('keeps the emoji, quotes and newlines of typed text, without its NUL', async () => {
-    const { files } = await renderApp({ url: '/forms/question' });
-    await enterText('Your question', '🙂 "Why?"\n\u0000It\'s \\ me');
-    await pressButton('Save');
-    await navigateTo('/settings/export');
-
-    await pressButton('Export my data');
-
-    const { questions } = JSON.parse(files.cachedFiles[0].text);
-    expect(questions[0].text).toBe('🙂 "Why?"\nIt\'s \\ me');
-  });
-});
-
-describe('locking while an export is being read', () => {
-  async function startExportAndLock(pin) {
-    const adapters = await renderUnlockedApp({ pin, url: '/settings/export' });
-    // A synchronous press leaves the database read pending.
-    fireEvent.press(screen.getByRole('button', { name: 'Export my data' }));
-    await backgroundAndResumeApp();
-    return adapters;
-  }
-
-  it('opens no share sheet above the lock screen', async () => {
-    const { files } = await startExportAndLock('2580');
-
-    expect(files.shareJsonFile).not.toHaveBeenCalled();
-  });
-
-  it('opens the share sheet on unlock', async () => {
-    const { files } = await startExportAndLock('2580');
-
-    await enterPin('2580');
-
-    expect(files.shareJsonFile).toHaveBeenCalledTimes(1);
-  });
-});
 
 describe('file selection', () => {
   it('previews the export date and record counts', async () => {
@@ -209,7 +110,7 @@ describe('restore', () => {
     expect(screen.getByRole('checkbox')).toHaveTextContent(/New question/);
   });
 
-  it('leads from Settings to Home', async () => {
+  it('navigates from Settings to Home', async () => {
     const { files } = await renderApp({ url: '/me' });
     await pressButton(/^Settings/);
 
@@ -248,7 +149,7 @@ describe('restore', () => {
     expect(screen.getByText('Question saved')).toBeOnTheScreen();
   });
 
-  it('leads from onboarding to Home with no route to go back to', async () => {
+  it('replaces onboarding with Home', async () => {
     const { files } = await renderApp({ url: '/restore', settings: { onboarded: false } });
     await chooseFile(files, buildExportBlob());
 
