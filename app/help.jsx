@@ -1,5 +1,5 @@
 import { HelpView } from '@/components/help/HelpView';
-import { goBack } from '@/components/navigation/goBack';
+import { goBack } from '@/components/navigation/routeActions';
 import { useSetting } from '@/hooks/settings/useSetting';
 
 export default function HelpRoute() {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 
 import { BreathingMenuRow } from '@/components/breathing/BreathingMenuRow';
@@ -7,6 +6,7 @@ import { CheckInButtons } from '@/components/feelings/CheckInButtons';
 import { LowMoodAdvisory } from '@/components/feelings/LowMoodAdvisory';
 import { MoodPromptCard } from '@/components/feelings/MoodPromptCard';
 import { RecentMoodsCard } from '@/components/feelings/RecentMoodsCard';
+import { openHelp } from '@/components/navigation/routeActions';
 import { Screen } from '@/components/navigation/Screen';
 import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
@@ -47,7 +47,7 @@ export default function FeelingsRoute() {
           icon={LifeBuoy}
           hue="orange"
           title="I need to talk to someone"
-          onPress={() => router.navigate('/help')}
+          onPress={openHelp}
         />
         <Footnote>{VISIBILITY_NOTICE}</Footnote>
       </ScrollBody>

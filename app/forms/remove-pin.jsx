@@ -1,5 +1,6 @@
 import { CurrentPinEntry } from '@/components/lock/CurrentPinEntry';
-import { closeLockForm, LockFormScreen } from '@/components/lock/LockFormScreen';
+import { LockFormScreen } from '@/components/lock/LockFormScreen';
+import { closeLockForm } from '@/components/navigation/routeActions';
 import { showToast } from '@/components/ui/feedback/toast';
 import { useRemovePin } from '@/hooks/lock/useLockSettings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

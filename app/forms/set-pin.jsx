@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { CurrentPinEntry } from '@/components/lock/CurrentPinEntry';
-import { closeLockForm, LockFormScreen } from '@/components/lock/LockFormScreen';
+import { LockFormScreen } from '@/components/lock/LockFormScreen';
 import { NewPinEntry } from '@/components/lock/NewPinEntry';
 import { ReinstallWarning } from '@/components/lock/ReinstallWarning';
+import { closeLockForm } from '@/components/navigation/routeActions';
 import { showToast } from '@/components/ui/feedback/toast';
 import { useBackgroundListener } from '@/hooks/lock/useBackgroundListener';
 import { useSetPin } from '@/hooks/lock/useLockSettings';

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
 import { EmergencyBox } from '@/components/help/EmergencyBox';
+import { openHelp } from '@/components/navigation/routeActions';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/buttons/Button';
 import { Callout } from '@/components/ui/cards/Callout';
@@ -44,7 +44,7 @@ export default function HealthNoticeRoute() {
         <Section title="In an emergency">
           <EmergencyBox />
         </Section>
-        <Button variant="secondary" label="Get help" onPress={() => router.navigate('/help')} />
+        <Button variant="secondary" label="Get help" onPress={openHelp} />
       </ScrollBody>
     </Screen>
   );

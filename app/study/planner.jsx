@@ -1,5 +1,5 @@
+import { openTaskForm } from '@/components/navigation/routeActions';
 import { Screen } from '@/components/navigation/Screen';
-import { openTaskForm } from '@/components/study/openTaskForm';
 import { TaskList } from '@/components/study/TaskList';
 import { Button } from '@/components/ui/buttons/Button';
 import { FloatingAddButton } from '@/components/ui/buttons/FloatingAddButton';

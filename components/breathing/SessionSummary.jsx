@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { SessionMessage } from '@/components/breathing/SessionMessage';
 import { CheckInButtons } from '@/components/feelings/CheckInButtons';
-import { goBack } from '@/components/navigation/goBack';
+import { goBack } from '@/components/navigation/routeActions';
 import { Button } from '@/components/ui/buttons/Button';
 import { Card } from '@/components/ui/cards/Card';
 import { Heading } from '@/components/ui/text/Heading';

@@ -1,7 +1,7 @@
 import { CharacterBuilder } from '@/components/character/CharacterBuilder';
 import { FormScreen } from '@/components/form/FormScreen';
 import { BackButton } from '@/components/navigation/BackButton';
-import { goBack } from '@/components/navigation/goBack';
+import { goBack } from '@/components/navigation/routeActions';
 import { useUpdateCharacter } from '@/hooks/character/useCharacter';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { characterSchema } from '@/schemas/character';

@@ -1,6 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 
-import { openCheckerAnswer } from '@/components/checker/openCheckerAnswer';
+import { openCheckerAnswer } from '@/components/navigation/routeActions';
 import { Button } from '@/components/ui/buttons/Button';
 import { Callout } from '@/components/ui/cards/Callout';
 import { Text } from '@/components/ui/text/Text';

@@ -1,7 +1,7 @@
 import Siren from 'lucide-react-native/icons/siren';
 
-import { openCheckerAnswer } from '@/components/checker/openCheckerAnswer';
 import { TOPIC_STYLES } from '@/components/checker/topicStyles';
+import { openCheckerAnswer } from '@/components/navigation/routeActions';
 import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { Text } from '@/components/ui/text/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { MoodField } from '@/components/feelings/MoodField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MultipleChoiceField } from '@/components/form/MultipleChoiceField';
 import { TextField } from '@/components/form/TextField';
+import { openHelp } from '@/components/navigation/routeActions';
 import { Button } from '@/components/ui/buttons/Button';
 import { Callout } from '@/components/ui/cards/Callout';
 import { Footnote } from '@/components/ui/text/Footnote';
@@ -26,12 +26,7 @@ function HelpCallout() {
   return (
     <Callout hue="orange" icon={LifeBuoy} title="That sounds really hard">
       <Text>You don’t have to deal with it alone. There are people who will listen.</Text>
-      <Button
-        variant="inset"
-        label="Get help"
-        className="mt-1"
-        onPress={() => router.navigate('/help')}
-      />
+      <Button variant="inset" label="Get help" className="mt-1" onPress={openHelp} />
     </Callout>
   );
 }

@@ -1,4 +1,4 @@
-import { goBack } from '@/components/navigation/goBack';
+import { goBack } from '@/components/navigation/routeActions';
 import { Screen } from '@/components/navigation/Screen';
 import { CloseButton } from '@/components/ui/buttons/CloseButton';
 import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';

@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 
 import { FormBody } from '@/components/form/FormBody';
-import { goBack } from '@/components/navigation/goBack';
 import { HeaderButton } from '@/components/navigation/HeaderButton';
+import { goBack } from '@/components/navigation/routeActions';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/buttons/Button';
 import { CloseButton } from '@/components/ui/buttons/CloseButton';

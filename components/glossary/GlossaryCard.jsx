@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
 import { Definition } from '@/components/glossary/Definition';
-import { openGuide } from '@/components/learn/openGuide';
+import { openGuide } from '@/components/navigation/routeActions';
 import { Touchable } from '@/components/ui/buttons/Touchable';
 import { Card } from '@/components/ui/cards/Card';
 import { Icon } from '@/components/ui/icons/Icon';

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { View } from 'react-native';
 
 import { RelatedQuestions } from '@/components/guides/RelatedQuestions';
 import { SourceList } from '@/components/learn/SourceList';
+import { openGuideQuiz } from '@/components/navigation/routeActions';
 import { Touchable } from '@/components/ui/buttons/Touchable';
 import { CheckIndicator } from '@/components/ui/indicators/CheckIndicator';
 import { Section } from '@/components/ui/layout/Section';
@@ -39,7 +39,7 @@ export function GuideFooter({ guide, onReadChange, onLayout }) {
           hue="amber"
           title="Try the quiz"
           subtitle={`${QUIZ_QUESTION_COUNT} questions on this guide`}
-          onPress={() => router.navigate(`/quiz/session?guideId=${guide.id}`)}
+          onPress={() => openGuideQuiz(guide.id)}
         />
       </Section>
       <RelatedQuestions guideId={guide.id} />

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Siren from 'lucide-react-native/icons/siren';
 import { View } from 'react-native';
 
+import { openHelp } from '@/components/navigation/routeActions';
 import { Button } from '@/components/ui/buttons/Button';
 import { Callout, CalloutHeading } from '@/components/ui/cards/Callout';
 import { BulletList } from '@/components/ui/text/BulletList';
@@ -32,7 +32,7 @@ export function WarningSigns({ guide, renderText }) {
         <BulletList items={guide.warningSigns} renderText={renderText} />
       </Callout>
       {guide.emergencySigns && <EmergencySigns signs={guide.emergencySigns} />}
-      <Button label="Get help" icon={LifeBuoy} onPress={() => router.navigate('/help')} />
+      <Button label="Get help" icon={LifeBuoy} onPress={openHelp} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
 import { CoverPanel } from '@/components/learn/CoverPanel';
-import { openGuide } from '@/components/learn/openGuide';
+import { openGuide } from '@/components/navigation/routeActions';
 import { Touchable } from '@/components/ui/buttons/Touchable';
 import { Badge } from '@/components/ui/indicators/Badge';
 import { Text } from '@/components/ui/text/Text';

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
 import { CoverPanel } from '@/components/learn/CoverPanel';
-import { openGuide } from '@/components/learn/openGuide';
+import { openGuide } from '@/components/navigation/routeActions';
 import { Touchable } from '@/components/ui/buttons/Touchable';
 import { Icon } from '@/components/ui/icons/Icon';
 import { Text } from '@/components/ui/text/Text';

@@ -3,7 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
 import { BIOMETRIC_ICONS } from '@/components/lock/biometricIcons';
 import { BackButton } from '@/components/navigation/BackButton';
-import { HeaderButton } from '@/components/navigation/HeaderButton';
+import { GetHelpButton } from '@/components/navigation/GetHelpButton';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/buttons/Button';
 import { Callout } from '@/components/ui/cards/Callout';
@@ -22,10 +22,7 @@ const REINSTALL_STEPS = [
 
 function RecoveryLayout({ headerLeft = null, onGetHelp, children }) {
   return (
-    <Screen
-      headerLeft={headerLeft}
-      headerRight={<HeaderButton label="Get help" onPress={onGetHelp} />}
-    >
+    <Screen headerLeft={headerLeft} headerRight={<GetHelpButton onPress={onGetHelp} />}>
       <ScrollBody>{children}</ScrollBody>
     </Screen>
   );

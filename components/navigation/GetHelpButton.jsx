@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
-
 import { HeaderButton } from '@/components/navigation/HeaderButton';
+import { openHelp } from '@/components/navigation/routeActions';
 
-export function GetHelpButton() {
-  return <HeaderButton label="Get help" onPress={() => router.navigate('/help')} />;
+export function GetHelpButton({ onPress = openHelp }) {
+  return <HeaderButton label="Get help" onPress={onPress} />;
 }

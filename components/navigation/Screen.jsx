@@ -1,8 +1,8 @@
 import { KeyboardAvoidingView } from 'react-native';
 
 import { BackButton } from '@/components/navigation/BackButton';
-import { goBack } from '@/components/navigation/goBack';
 import { HeaderBar } from '@/components/navigation/HeaderBar';
+import { goBack } from '@/components/navigation/routeActions';
 
 /** The frame of a route: a header above `children`, which stay clear of the keyboard. */
 export function Screen({

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/navigation/BackButton';
 import { HeaderButton } from '@/components/navigation/HeaderButton';
+import { openHelp } from '@/components/navigation/routeActions';
 import { Screen } from '@/components/navigation/Screen';
 import { WelcomePager } from '@/components/onboarding/WelcomePager';
 import { Button } from '@/components/ui/buttons/Button';
@@ -51,11 +52,7 @@ export function WelcomeStep({ cardIndex, onNext, onPrevious, onSkip }) {
       <View className="gap-2.5 px-6 py-3" style={{ marginBottom: insets.bottom }}>
         <PageIndicator cardIndex={cardIndex} />
         <Button label="Next" onPress={onNext} />
-        <Button
-          variant="link"
-          label="I need help right now"
-          onPress={() => router.navigate('/help')}
-        />
+        <Button variant="link" label="I need help right now" onPress={openHelp} />
       </View>
     </Screen>
   );

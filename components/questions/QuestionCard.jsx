@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 
+import { openCheckerAnswer, openQuestionForm } from '@/components/navigation/routeActions';
 import { CheckableCard } from '@/components/ui/cards/CheckableCard';
 import { createDeleteItem, createEditItem } from '@/components/ui/overlays/OverflowMenu';
 import { RECIPIENT_LABELS } from '@/constants/questions';
@@ -12,7 +12,7 @@ function createAnswerItem(checkerId) {
   return {
     label: 'Read the answer',
     icon: BookOpen,
-    onPress: () => router.navigate({ pathname: '/checker/[id]', params: { id: checkerId } }),
+    onPress: () => openCheckerAnswer(checkerId),
   };
 }
 
@@ -36,7 +36,7 @@ export function QuestionCard({ question }) {
       onToggle={toggleAsked}
       menuItems={[
         ...(sourceCheckerId ? [createAnswerItem(sourceCheckerId)] : []),
-        createEditItem(() => router.navigate({ pathname: '/forms/question', params: { id } })),
+        createEditItem(() => openQuestionForm({ id })),
         createDeleteItem(confirmAndDelete),
       ]}
     />

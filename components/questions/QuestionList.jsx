@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { openQuestionForm } from '@/components/navigation/routeActions';
 import { QuestionCard } from '@/components/questions/QuestionCard';
 import { QuestionCountCard } from '@/components/questions/QuestionCountCard';
 import { Button } from '@/components/ui/buttons/Button';
@@ -9,10 +8,6 @@ import { ListBody } from '@/components/ui/layout/ListBody';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { Footnote } from '@/components/ui/text/Footnote';
 import { VISIBILITY_NOTICE } from '@/constants/notices';
-
-function openQuestionForm() {
-  router.navigate('/forms/question');
-}
 
 export function QuestionList({ questions, unaskedCount, onEndReached }) {
   const visibilityNotice = <Footnote>{VISIBILITY_NOTICE}</Footnote>;
@@ -25,7 +20,7 @@ export function QuestionList({ questions, unaskedCount, onEndReached }) {
           title="Wondering about something?"
           message="Keep it here until you’re ready to ask a parent, carer, nurse or doctor."
         >
-          <Button label="Add a question" onPress={openQuestionForm} />
+          <Button label="Add a question" onPress={() => openQuestionForm()} />
         </EmptyState>
         {visibilityNotice}
       </ScrollBody>
@@ -41,7 +36,7 @@ export function QuestionList({ questions, unaskedCount, onEndReached }) {
         ListHeaderComponent={<QuestionCountCard unaskedCount={unaskedCount} />}
         ListFooterComponent={visibilityNotice}
       />
-      <FloatingAddButton label="Add a question" onPress={openQuestionForm} />
+      <FloatingAddButton label="Add a question" onPress={() => openQuestionForm()} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { CoverPanel } from '@/components/learn/CoverPanel';
+import { openGuideQuiz } from '@/components/navigation/routeActions';
 import { Screen } from '@/components/navigation/Screen';
 import { TrophyCard } from '@/components/quiz/TrophyCard';
 import { Button } from '@/components/ui/buttons/Button';
@@ -44,7 +45,7 @@ function GuideQuizRow({ guide, bestScore }) {
       title={guide.title}
       subtitle={bestScore === undefined ? 'Not tried yet' : `Best score: ${formatScore(bestScore)}`}
       className="pl-2.5"
-      onPress={() => router.navigate(`/quiz/session?guideId=${guide.id}`)}
+      onPress={() => openGuideQuiz(guide.id)}
     />
   );
 }

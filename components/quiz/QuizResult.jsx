@@ -1,7 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
 
-import { goBack } from '@/components/navigation/goBack';
+import { goBack } from '@/components/navigation/routeActions';
 import { QuizReview } from '@/components/quiz/QuizReview';
 import { ScoreCard } from '@/components/quiz/ScoreCard';
 import { Button } from '@/components/ui/buttons/Button';

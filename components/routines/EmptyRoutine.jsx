@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
+import { openRoutineItemForm } from '@/components/navigation/routeActions';
 import { ScreenFooter } from '@/components/navigation/ScreenFooter';
-import { openRoutineItemForm } from '@/components/routines/navigation';
 import { ROUTINE_STYLES } from '@/components/routines/routineStyles';
 import { Button } from '@/components/ui/buttons/Button';
 import { SceneCard } from '@/components/ui/cards/SceneCard';

@@ -1,5 +1,5 @@
+import { openRoutineItemForm } from '@/components/navigation/routeActions';
 import { createMoveActions } from '@/components/routines/moveActions';
-import { openRoutineItemForm } from '@/components/routines/navigation';
 import { RoutineItemCard } from '@/components/routines/RoutineItemCard';
 import { RoutineProgressCard } from '@/components/routines/RoutineProgressCard';
 import { FloatingAddButton } from '@/components/ui/buttons/FloatingAddButton';

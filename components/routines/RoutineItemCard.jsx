@@ -1,5 +1,5 @@
+import { openRoutineItemForm } from '@/components/navigation/routeActions';
 import { getAccessibilityActionProps } from '@/components/routines/moveActions';
-import { openRoutineItemForm } from '@/components/routines/navigation';
 import { CheckableCard } from '@/components/ui/cards/CheckableCard';
 import { createDeleteItem, createEditItem } from '@/components/ui/overlays/OverflowMenu';
 import { useDeleteRoutineItem, useSetRoutineItemDone } from '@/hooks/routines/useRoutineItems';

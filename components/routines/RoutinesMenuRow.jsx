@@ -1,6 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
-import { openRoutines } from '@/components/routines/navigation';
+import { openRoutines } from '@/components/navigation/routeActions';
 import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { useDailyProgress } from '@/hooks/routines/useDailyProgress';
 

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import BookA from 'lucide-react-native/icons/book-a';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Layers from 'lucide-react-native/icons/layers';
 
 import { CheckerRow } from '@/components/checker/CheckerRow';
+import { openGlossaryEntry, openGuide, openMyth } from '@/components/navigation/routeActions';
 import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { findCheckerItem } from '@/content/checker';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -13,20 +13,20 @@ const RESULT_TYPES = {
     caption: 'Guide',
     icon: BookOpen,
     hue: 'blue',
-    getHref: (id) => ({ pathname: '/guides/[id]', params: { id } }),
+    openResult: openGuide,
   },
   myth: {
     // The title is a false statement, so the row must say so.
     caption: 'Myth · This isn’t true',
     icon: Layers,
     hue: 'orange',
-    getHref: (mythId) => ({ pathname: '/myths', params: { mythId } }),
+    openResult: openMyth,
   },
   glossary: {
     caption: 'Glossary word',
     icon: BookA,
     hue: 'teal',
-    getHref: (termId) => ({ pathname: '/glossary', params: { termId } }),
+    openResult: openGlossaryEntry,
   },
 };
 
@@ -36,14 +36,14 @@ export function SearchResultRow({ result }) {
     return <CheckerRow item={findCheckerItem(result.id)} caption="Is it normal?" />;
   }
 
-  const { caption, icon, hue, getHref } = RESULT_TYPES[result.type];
+  const { caption, icon, hue, openResult } = RESULT_TYPES[result.type];
   return (
     <MenuRow
       icon={isCompactLayout ? null : icon}
       hue={hue}
       title={result.title}
       subtitle={caption}
-      onPress={() => router.navigate(getHref(result.id))}
+      onPress={() => openResult(result.id)}
     />
   );
 }

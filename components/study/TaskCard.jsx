@@ -1,4 +1,4 @@
-import { openTaskForm } from '@/components/study/openTaskForm';
+import { openTaskForm } from '@/components/navigation/routeActions';
 import { CheckableCard } from '@/components/ui/cards/CheckableCard';
 import { showToast } from '@/components/ui/feedback/toast';
 import { createDeleteItem, createEditItem } from '@/components/ui/overlays/OverflowMenu';

@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { Scene } from '@/components/illustrations/scenes/Scene';
-import { openTaskForm } from '@/components/study/openTaskForm';
+import { openTaskForm } from '@/components/navigation/routeActions';
 import { Touchable } from '@/components/ui/buttons/Touchable';
 import { Card } from '@/components/ui/cards/Card';
 import { Heading } from '@/components/ui/text/Heading';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
+import { openPeriodForm } from '@/components/navigation/routeActions';
 import { HistoryRow } from '@/components/tracker/HistoryRow';
 import { Button } from '@/components/ui/buttons/Button';
 import { FloatingAddButton } from '@/components/ui/buttons/FloatingAddButton';
@@ -11,10 +12,6 @@ import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { buildCycleHistory } from '@/lib/tracker/history';
-
-function openPeriodForm() {
-  router.navigate('/forms/period');
-}
 
 export function HistoryList({ periods }) {
   const today = useCurrentDate();
@@ -27,7 +24,7 @@ export function HistoryList({ periods }) {
           title="No history yet"
           message="Each period you log will be listed here."
         >
-          <Button label="Add a period" onPress={openPeriodForm} />
+          <Button label="Add a period" onPress={() => openPeriodForm()} />
         </EmptyState>
       </ScrollBody>
     );
@@ -52,7 +49,7 @@ export function HistoryList({ periods }) {
           />
         }
       />
-      <FloatingAddButton label="Add a period" onPress={openPeriodForm} />
+      <FloatingAddButton label="Add a period" onPress={() => openPeriodForm()} />
     </>
   );
 }

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { openPeriodForm } from '@/components/navigation/routeActions';
 import { MissedLogButton } from '@/components/tracker/MissedLogButton';
 import { Button } from '@/components/ui/buttons/Button';
 import {
@@ -44,8 +44,8 @@ export function HistoryRow({ entry, today }) {
   const currentDayNumber = getDayNumber(period, today);
   const isExcluded = cycleLengthDays !== null && !isValidCycleLength(cycleLengthDays);
 
-  function openPeriodForm() {
-    router.navigate({ pathname: '/forms/period', params: { id: period.id } });
+  function editPeriod() {
+    openPeriodForm({ id: period.id });
   }
 
   return (
@@ -71,7 +71,7 @@ export function HistoryRow({ entry, today }) {
           <Button
             variant="link"
             label="Add the end date"
-            onPress={openPeriodForm}
+            onPress={editPeriod}
             className="self-start"
           />
         )}
@@ -79,7 +79,7 @@ export function HistoryRow({ entry, today }) {
       </View>
       <OverflowMenu
         itemName={datesText}
-        items={[createEditItem(openPeriodForm), createDeleteItem(confirmAndDelete)]}
+        items={[createEditItem(editPeriod), createDeleteItem(confirmAndDelete)]}
       />
     </View>
   );

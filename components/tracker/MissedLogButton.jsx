@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { openPeriodForm } from '@/components/navigation/routeActions';
 import { Touchable } from '@/components/ui/buttons/Touchable';
 import { Text } from '@/components/ui/text/Text';
 import { addDaysToDate } from '@/lib/dates';
@@ -9,7 +8,7 @@ export function MissedLogButton({ entry }) {
   const initialDate = addDaysToDate(entry.period.startDate, Math.round(entry.cycleLengthDays / 2));
   return (
     <Touchable
-      onPress={() => router.navigate({ pathname: '/forms/period', params: { initialDate } })}
+      onPress={() => openPeriodForm({ initialDate })}
       className="justify-center self-start"
     >
       <Text weight="semibold" color="primary">

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
+import { openPeriodForm } from '@/components/navigation/routeActions';
 import { EndPeriodButton } from '@/components/tracker/EndPeriodButton';
 import { Button } from '@/components/ui/buttons/Button';
 import { showToast } from '@/components/ui/feedback/toast';
@@ -43,7 +43,7 @@ export function PeriodActions({ periods, today }) {
       <Button
         variant="secondary"
         label="Started on…"
-        onPress={() => router.navigate({ pathname: '/forms/period', params: { startDate: today } })}
+        onPress={() => openPeriodForm({ startDate: today })}
         className="grow"
       />
     </View>

@@ -1,6 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
-import { openRoutines } from '@/components/routines/navigation';
+import { openRoutines } from '@/components/navigation/routeActions';
 import { TitledCard } from '@/components/ui/cards/TitledCard';
 import { ProgressRing } from '@/components/ui/indicators/ProgressRing';
 import { MenuRow } from '@/components/ui/rows/MenuRow';

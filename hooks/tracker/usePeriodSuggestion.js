@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { openPeriodForm } from '@/components/navigation/routeActions';
 import { showToast } from '@/components/ui/feedback/toast';
 import { useConfirmation } from '@/context/ConfirmationProvider';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
@@ -32,10 +31,7 @@ export function usePeriodSuggestion(periods) {
   async function applySuggestion(suggestedPeriod) {
     if (findConflictingPeriod(suggestedPeriod, periods)) {
       // A start shortly before another period needs an end date, which only the user can supply.
-      router.navigate({
-        pathname: '/forms/period',
-        params: { startDate: suggestedPeriod.startDate },
-      });
+      openPeriodForm({ startDate: suggestedPeriod.startDate });
     } else if (await submitPeriod(suggestedPeriod)) {
       showToast('Period saved');
     }

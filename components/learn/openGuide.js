@@ -1,5 +1,0 @@
-import { router } from 'expo-router';
-
-export function openGuide(guideId) {
-  router.navigate(`/guides/${guideId}`);
-}
