@@ -23,16 +23,16 @@ export const CARER_ARTICLE_GROUPS = [
   },
 ];
 
-/** Each article has a Scene (`sceneName`, `hue`) or reuses a guide's cover (`guideId`). */
+/** Each article has a Scene (`scene`, `hue`) or reuses a guide's cover (`guideId`). */
 export const CARER_ARTICLE_COVERS = {
-  'starting-the-talk': { sceneName: 'questions', hue: 'orange' },
+  'starting-the-talk': { scene: 'questions', hue: 'orange' },
   'what-to-buy': { guideId: 'period-products' },
   'never-had-a-period': { guideId: 'first-period' },
-  privacy: { sceneName: 'padlock', hue: 'blue' },
+  privacy: { scene: 'padlock', hue: 'blue' },
   'school-sport-and-trips': { guideId: 'school' },
   'food-and-body-talk': { guideId: 'food' },
   'life-online': { guideId: 'online-safety' },
-  'disabled-and-neurodivergent-children': { sceneName: 'checklist', hue: 'teal' },
+  'disabled-and-neurodivergent-children': { scene: 'checklist', hue: 'teal' },
   'when-to-call-a-doctor': { guideId: 'period-pain' },
   'early-or-late-puberty': { guideId: 'growth' },
   'moods-and-self-harm': { guideId: 'feelings' },

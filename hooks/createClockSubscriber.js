@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { subscribeToAppState } from '@/hooks/subscribeToAppState';
 
 /**
  * Returns a `subscribe` function for `useSyncExternalStore`. It notifies after each
@@ -16,10 +16,10 @@ export function createClockSubscriber(getDelayMs) {
     }
 
     notifyAndReschedule();
-    const subscription = AppState.addEventListener('change', notifyAndReschedule);
+    const unsubscribe = subscribeToAppState(notifyAndReschedule);
     return () => {
       clearTimeout(timeoutId);
-      subscription.remove();
+      unsubscribe();
     };
   };
 }

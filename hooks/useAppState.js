@@ -1,10 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribeToAppState(onChange) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { subscribeToAppState } from '@/hooks/subscribeToAppState';
 
 function getAppState() {
   return AppState.currentState;

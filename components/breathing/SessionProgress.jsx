@@ -1,23 +1,16 @@
 import { View } from 'react-native';
 
+import { ProgressDots } from '@/components/ui/indicators/ProgressDots';
 import { Text } from '@/components/ui/text/Text';
-import { mergeClassNames } from '@/lib/classNames';
 
 export function SessionProgress({ cycleIndex, cycleCount }) {
   return (
     <View className="grow items-center gap-2.5">
-      <View className="flex-row gap-1">
-        {Array.from({ length: cycleCount }, (_, index) => (
-          <View
-            key={index}
-            className={mergeClassNames(
-              'h-2 rounded-full bg-teal',
-              index === cycleIndex ? 'w-6' : 'w-2',
-              index > cycleIndex && 'opacity-25',
-            )}
-          />
-        ))}
-      </View>
+      <ProgressDots
+        dotCount={cycleCount}
+        activeIndex={cycleIndex}
+        getDotClassName={(index) => (index > cycleIndex ? 'bg-teal opacity-25' : 'bg-teal')}
+      />
       <Text variant="caption" weight="semibold" color="teal">
         Breath {cycleIndex + 1} of {cycleCount}
       </Text>

@@ -1,11 +1,10 @@
-import { Scene } from '@/components/illustrations/scenes/Scene';
 import { CoverPanel } from '@/components/learn/CoverPanel';
-import { Card } from '@/components/ui/cards/Card';
+import { ScenePanel } from '@/components/ui/cards/ScenePanel';
 import { CARER_ARTICLE_COVERS } from '@/constants/carers';
 import { mergeClassNames } from '@/lib/classNames';
 
 export function ArticleCover({ articleId, height, className }) {
-  const { guideId, sceneName, hue } = CARER_ARTICLE_COVERS[articleId];
+  const { guideId, scene, hue } = CARER_ARTICLE_COVERS[articleId];
   if (guideId) {
     return (
       <CoverPanel
@@ -15,12 +14,5 @@ export function ArticleCover({ articleId, height, className }) {
       />
     );
   }
-  return (
-    <Card
-      hue={hue}
-      className={mergeClassNames('items-center justify-end overflow-hidden p-0', className)}
-    >
-      <Scene name={sceneName} hue={hue} height={height} />
-    </Card>
-  );
+  return <ScenePanel scene={scene} hue={hue} sceneHeight={height} className={className} />;
 }

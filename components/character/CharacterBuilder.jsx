@@ -4,6 +4,7 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { CharacterPreview } from '@/components/character/CharacterPreview';
 import { NicknameField } from '@/components/character/NicknameField';
 import { OptionGrid } from '@/components/character/OptionGrid';
+import { ScreenToolbar } from '@/components/navigation/ScreenToolbar';
 import { announceMessage } from '@/components/ui/feedback/announcements';
 import { ChipBar } from '@/components/ui/inputs/ChipBar';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
@@ -33,7 +34,7 @@ export function CharacterBuilder() {
 
   return (
     <>
-      {isPreviewPinned && <View className="px-4 pb-2.5">{preview}</View>}
+      {isPreviewPinned && <ScreenToolbar>{preview}</ScreenToolbar>}
       <ScrollBody>
         {!isPreviewPinned && preview}
         <NicknameField />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CheckerRow } from '@/components/checker/CheckerRow';
 import { TOPIC_STYLES } from '@/components/checker/topicStyles';
 import { TopicBanner } from '@/components/learn/TopicBanner';
+import { ScreenToolbar } from '@/components/navigation/ScreenToolbar';
 import { ChipBar } from '@/components/ui/inputs/ChipBar';
 import { ListBody } from '@/components/ui/layout/ListBody';
 import { TOPIC_LABELS } from '@/constants/checker';
@@ -46,14 +47,14 @@ export function CheckerTopicList() {
 
   return (
     <>
-      <View className="px-4 pb-2.5">
+      <ScreenToolbar>
         <ChipBar
           label="Topic"
           labels={FILTER_LABELS}
           value={selectedTopic}
           onChange={setSelectedTopic}
         />
-      </View>
+      </ScreenToolbar>
       {/* The key resets the scroll position when the topic changes. */}
       <ListBody key={selectedTopic} data={items} renderItem={renderItem} />
     </>

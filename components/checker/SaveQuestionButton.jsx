@@ -14,14 +14,13 @@ import { questionSchema } from '@/schemas/question';
 
 function SavedConfirmation() {
   return (
-    <Callout hue="green" icon={Check} title="Question saved">
+    <Callout
+      hue="green"
+      icon={Check}
+      title="Question saved"
+      action={{ label: 'Open question box', onPress: () => router.navigate('/questions') }}
+    >
       <Text variant="caption">{VISIBILITY_NOTICE}</Text>
-      <Button
-        variant="inset"
-        label="Open question box"
-        className="mt-1"
-        onPress={() => router.navigate('/questions')}
-      />
     </Callout>
   );
 }

@@ -7,7 +7,6 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { MultipleChoiceField } from '@/components/form/MultipleChoiceField';
 import { TextField } from '@/components/form/TextField';
 import { openHelp } from '@/components/navigation/routeActions';
-import { Button } from '@/components/ui/buttons/Button';
 import { Callout } from '@/components/ui/cards/Callout';
 import { Footnote } from '@/components/ui/text/Footnote';
 import { Text } from '@/components/ui/text/Text';
@@ -24,9 +23,13 @@ import { moodCheckInSchema } from '@/schemas/moodCheckIn';
 
 function HelpCallout() {
   return (
-    <Callout hue="orange" icon={LifeBuoy} title="That sounds really hard">
+    <Callout
+      hue="orange"
+      icon={LifeBuoy}
+      title="That sounds really hard"
+      action={{ label: 'Get help', onPress: openHelp }}
+    >
       <Text>You don’t have to deal with it alone. There are people who will listen.</Text>
-      <Button variant="inset" label="Get help" className="mt-1" onPress={openHelp} />
     </Callout>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { GlossaryCard } from '@/components/glossary/GlossaryCard';
+import { ScreenToolbar } from '@/components/navigation/ScreenToolbar';
 import { ChipBar } from '@/components/ui/inputs/ChipBar';
 import { ListBody } from '@/components/ui/layout/ListBody';
 import { Text } from '@/components/ui/text/Text';
@@ -48,9 +49,9 @@ export function GlossaryList({ pinnedEntry }) {
 
   return (
     <>
-      <View className="px-4 pb-2.5">
+      <ScreenToolbar>
         <ChipBar label="First letter" labels={LETTER_LABELS} value={letter} onChange={setLetter} />
-      </View>
+      </ScreenToolbar>
       {/* The key resets the scroll position when the filter changes. */}
       <ListBody
         key={letter}

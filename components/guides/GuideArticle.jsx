@@ -6,8 +6,8 @@ import { DefinitionSheet } from '@/components/glossary/DefinitionSheet';
 import { GlossaryLink } from '@/components/glossary/GlossaryLink';
 import { GuideSection } from '@/components/guides/GuideSection';
 import { WarningSigns } from '@/components/guides/WarningSigns';
-import { CalloutHeading } from '@/components/ui/cards/Callout';
 import { GradientCard } from '@/components/ui/cards/GradientCard';
+import { IconHeading } from '@/components/ui/text/IconHeading';
 import { Text } from '@/components/ui/text/Text';
 import glossary from '@/content/glossary.json';
 import { linkGlossaryTerms } from '@/lib/learn/glossaryLinks';
@@ -18,7 +18,7 @@ const TRUNCATED_SECTION_COUNT = 2;
 function Reassurance({ children }) {
   return (
     <GradientCard hues={['green', 'teal']} className="gap-2">
-      <CalloutHeading hue="green" icon={Heart} title="Reassurance" />
+      <IconHeading color="green" icon={Heart} title="Reassurance" />
       <Text variant="reading">{children}</Text>
     </GradientCard>
   );

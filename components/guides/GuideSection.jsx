@@ -7,6 +7,7 @@ import { Diagram } from '@/components/illustrations/diagrams/Diagram';
 import { Touchable } from '@/components/ui/buttons/Touchable';
 import { Icon } from '@/components/ui/icons/Icon';
 import { BulletList } from '@/components/ui/text/BulletList';
+import { Paragraphs } from '@/components/ui/text/Paragraphs';
 import { Text } from '@/components/ui/text/Text';
 
 function SectionHeader({ heading }) {
@@ -33,11 +34,7 @@ export function GuideSection({ section, renderText }) {
       <SectionHeader heading={heading} />
       <Accordion.Content>
         <View className="gap-3.5 border-t border-border p-4">
-          {paragraphs.map((paragraph) => (
-            <Text key={paragraph} variant="reading">
-              {renderText(paragraph)}
-            </Text>
-          ))}
+          <Paragraphs paragraphs={paragraphs} renderText={renderText} />
           {bullets && <BulletList items={bullets} isOrdered={isOrdered} renderText={renderText} />}
           {diagramId && <Diagram diagramId={diagramId} />}
         </View>

@@ -5,15 +5,16 @@ import { View } from 'react-native';
 
 import { openHelp } from '@/components/navigation/routeActions';
 import { Button } from '@/components/ui/buttons/Button';
-import { Callout, CalloutHeading } from '@/components/ui/cards/Callout';
+import { Callout } from '@/components/ui/cards/Callout';
 import { BulletList } from '@/components/ui/text/BulletList';
+import { IconHeading } from '@/components/ui/text/IconHeading';
 import { Text } from '@/components/ui/text/Text';
 
 function EmergencySigns({ signs }) {
   return (
     <View className="overflow-hidden rounded-card bg-destructive p-0.5">
       <View className="px-3.5 py-3">
-        <CalloutHeading hue="primary-foreground" icon={Siren} title="When it’s an emergency" />
+        <IconHeading color="primary-foreground" icon={Siren} title="When it’s an emergency" />
       </View>
       <View className="gap-2 rounded-b-xl bg-background p-3.5">
         <Text variant="reading" weight="semibold">

@@ -1,8 +1,7 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { Scene } from '@/components/illustrations/scenes/Scene';
 import { PortraitCollage } from '@/components/onboarding/PortraitCollage';
-import { Card } from '@/components/ui/cards/Card';
+import { ScenePanel } from '@/components/ui/cards/ScenePanel';
 import { Heading } from '@/components/ui/text/Heading';
 import { Text } from '@/components/ui/text/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -25,15 +24,7 @@ function getIllustrationHeight(windowHeight) {
   return Math.min(Math.max(availableHeight, MIN_ILLUSTRATION_HEIGHT), MAX_ILLUSTRATION_HEIGHT);
 }
 
-function ScenePanel({ name, hue, height }) {
-  return (
-    <Card hue={hue} className="items-center justify-end overflow-hidden p-0" style={{ height }}>
-      <Scene name={name} hue={hue} height={height * SCENE_HEIGHT_RATIO} />
-    </Card>
-  );
-}
-
-export function WelcomeCard({ scene, title, message }) {
+export function WelcomeCard({ scene, hue, title, message }) {
   const { width, height } = useWindowDimensions();
   const isCompactLayout = useIsCompactLayout();
   const illustrationHeight = getIllustrationHeight(height);
@@ -41,7 +32,12 @@ export function WelcomeCard({ scene, title, message }) {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={CONTENT_STYLE}>
       {scene ? (
-        <ScenePanel {...scene} height={illustrationHeight} />
+        <ScenePanel
+          scene={scene}
+          hue={hue}
+          sceneHeight={illustrationHeight * SCENE_HEIGHT_RATIO}
+          style={{ height: illustrationHeight }}
+        />
       ) : (
         <PortraitCollage width={width - 2 * HORIZONTAL_PADDING} height={illustrationHeight} />
       )}

@@ -8,28 +8,21 @@ import { openHelp } from '@/components/navigation/routeActions';
 import { Screen } from '@/components/navigation/Screen';
 import { WelcomePager } from '@/components/onboarding/WelcomePager';
 import { Button } from '@/components/ui/buttons/Button';
+import { ProgressDots } from '@/components/ui/indicators/ProgressDots';
 import { WELCOME_CARDS } from '@/constants/onboarding';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { mergeClassNames } from '@/lib/classNames';
 
 function PageIndicator({ cardIndex }) {
   return (
-    <View
+    <ProgressDots
       accessible
       role="img"
       aria-label={`Page ${cardIndex + 1} of ${WELCOME_CARDS.length}`}
-      className="mb-1 flex-row justify-center gap-1.5"
-    >
-      {WELCOME_CARDS.map((card, index) => (
-        <View
-          key={card.title}
-          className={mergeClassNames(
-            'h-2 rounded-full',
-            index === cardIndex ? 'w-6 bg-primary' : 'w-2 bg-border',
-          )}
-        />
-      ))}
-    </View>
+      dotCount={WELCOME_CARDS.length}
+      activeIndex={cardIndex}
+      getDotClassName={(index) => (index === cardIndex ? 'bg-primary' : 'bg-border')}
+      className="mb-1 gap-1.5"
+    />
   );
 }
 

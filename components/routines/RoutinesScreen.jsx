@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { HeaderButton } from '@/components/navigation/HeaderButton';
 import { Screen } from '@/components/navigation/Screen';
+import { ScreenToolbar } from '@/components/navigation/ScreenToolbar';
 import { EmptyRoutine } from '@/components/routines/EmptyRoutine';
 import { RoutineChecklist } from '@/components/routines/RoutineChecklist';
 import { SortableRoutineList } from '@/components/routines/SortableRoutineList';
@@ -20,13 +20,13 @@ const KIND_OPTIONS = Object.entries(ROUTINE_LABELS).map(([value, label]) => ({ v
 function KindPicker(props) {
   const isCompactLayout = useIsCompactLayout();
   return (
-    <View className="px-4 pb-2.5">
+    <ScreenToolbar>
       {isCompactLayout ? (
         <ChipBar label="Routine" labels={ROUTINE_LABELS} {...props} />
       ) : (
         <SegmentedControl label="Routine" options={KIND_OPTIONS} {...props} />
       )}
-    </View>
+    </ScreenToolbar>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
 
+import { ScreenToolbar } from '@/components/navigation/ScreenToolbar';
 import { SearchField } from '@/components/ui/inputs/SearchField';
 
 /** A search field above `children`, which `ResultsComponent` replaces while there is a query. */
@@ -10,14 +10,14 @@ export function SearchableBody({ label, placeholder, ResultsComponent, children 
 
   return (
     <>
-      <View className="px-4 pb-2.5">
+      <ScreenToolbar>
         <SearchField
           label={label}
           placeholder={placeholder}
           value={searchText}
           onChangeText={setSearchText}
         />
-      </View>
+      </ScreenToolbar>
       {query.trim() === '' ? children : <ResultsComponent query={query} />}
     </>
   );

@@ -7,17 +7,17 @@ import { View } from 'react-native';
 
 import { TaskCard } from '@/components/study/TaskCard';
 import { UpcomingTasksCard } from '@/components/study/UpcomingTasksCard';
-import { CalloutHeading } from '@/components/ui/cards/Callout';
 import { ListBody } from '@/components/ui/layout/ListBody';
+import { IconHeading } from '@/components/ui/text/IconHeading';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { groupTasks } from '@/lib/study/planner';
 
 const GROUP_HEADINGS = {
-  overdue: { title: 'Overdue', hue: 'orange', icon: CalendarClock },
-  today: { title: 'Today', hue: 'amber', icon: Sun },
-  later: { title: 'Later', hue: 'blue', icon: CalendarDays },
-  undated: { title: 'No date', hue: 'purple', icon: StickyNote },
-  done: { title: 'Done', hue: 'green', icon: CircleCheck },
+  overdue: { title: 'Overdue', color: 'orange', icon: CalendarClock },
+  today: { title: 'Today', color: 'amber', icon: Sun },
+  later: { title: 'Later', color: 'blue', icon: CalendarDays },
+  undated: { title: 'No date', color: 'purple', icon: StickyNote },
+  done: { title: 'Done', color: 'green', icon: CircleCheck },
 };
 
 export function TaskList({ tasks, dailyTaskCounts, onEndReached }) {
@@ -33,7 +33,7 @@ export function TaskList({ tasks, dailyTaskCounts, onEndReached }) {
       <TaskCard task={task} today={today} />
     ) : (
       <View className="pt-2.5">
-        <CalloutHeading {...heading} />
+        <IconHeading {...heading} />
       </View>
     );
   }

@@ -1,13 +1,12 @@
 import { ScrollView, View } from 'react-native';
 
-import { Scene } from '@/components/illustrations/scenes/Scene';
 import { openTaskForm } from '@/components/navigation/routeActions';
 import { Touchable } from '@/components/ui/buttons/Touchable';
 import { Card } from '@/components/ui/cards/Card';
+import { SceneHeader } from '@/components/ui/cards/SceneHeader';
 import { Heading } from '@/components/ui/text/Heading';
 import { Text } from '@/components/ui/text/Text';
 import { UPCOMING_DAY_COUNT } from '@/constants/study';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { mergeClassNames } from '@/lib/classNames';
 import { formatCount, formatIsoString } from '@/lib/format';
 
@@ -51,23 +50,19 @@ function DayButton({ date, taskCount, isToday }) {
 
 /** `dailyTaskCounts` is `[{ date, taskCount }]`, starting with today. */
 export function UpcomingTasksCard({ dailyTaskCounts }) {
-  const isCompactLayout = useIsCompactLayout();
   const totalCount = dailyTaskCounts.reduce((sum, { taskCount }) => sum + taskCount, 0);
 
   return (
     <Card hue="amber" className="gap-3 px-0 py-3">
-      <View className="flex-row items-center pl-4 pr-1">
-        <View className="flex-1">
-          <Text variant="caption" weight="semibold" color="amber">
-            Next {UPCOMING_DAY_COUNT} days
-          </Text>
-          <Heading variant="heading">{formatDueCount(totalCount)}</Heading>
-          <Text variant="caption" color="muted-foreground">
-            Tap a day to add a task
-          </Text>
-        </View>
-        {!isCompactLayout && <Scene name="planner" height={72} />}
-      </View>
+      <SceneHeader scene="planner" sceneHeight={72} className="pl-4 pr-1">
+        <Text variant="caption" weight="semibold" color="amber">
+          Next {UPCOMING_DAY_COUNT} days
+        </Text>
+        <Heading variant="heading">{formatDueCount(totalCount)}</Heading>
+        <Text variant="caption" color="muted-foreground">
+          Tap a day to add a task
+        </Text>
+      </SceneHeader>
       <ScrollView
         horizontal
         alwaysBounceHorizontal={false}

@@ -2,30 +2,16 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/cards/Card';
 import { TitledCard } from '@/components/ui/cards/TitledCard';
+import { RatioBar } from '@/components/ui/indicators/RatioBar';
 import { DividedList } from '@/components/ui/layout/DividedList';
 import { Text } from '@/components/ui/text/Text';
 import { SUMMARY_LABELS } from '@/constants/summary';
-
-function Bar({ ratio, trackRatio = 1 }) {
-  return (
-    <View className="h-2">
-      <View
-        className="absolute h-2 rounded-full bg-border"
-        style={{ width: `${trackRatio * 100}%` }}
-      />
-      <View
-        className="absolute h-2 min-w-2 rounded-full bg-purple"
-        style={{ width: `${ratio * 100}%` }}
-      />
-    </View>
-  );
-}
 
 function PeriodRow({ dates, periodLength, cycleLength, periodRatio, cycleRatio }) {
   return (
     <View accessible className="gap-1.5 px-4 py-2.5">
       <Text weight="semibold">{dates}</Text>
-      <Bar ratio={periodRatio} trackRatio={cycleRatio} />
+      <RatioBar ratio={periodRatio} trackRatio={cycleRatio} />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption">Period: {periodLength}</Text>
         <Text variant="caption">Cycle: {cycleLength}</Text>
@@ -57,7 +43,7 @@ export function CountCard({ title, rows }) {
               <Text className="shrink">{label}</Text>
               <Text weight="semibold">{value}</Text>
             </View>
-            <Bar ratio={ratio} />
+            <RatioBar ratio={ratio} />
           </View>
         ))}
       </View>

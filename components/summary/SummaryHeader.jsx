@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 
-import { Scene } from '@/components/illustrations/scenes/Scene';
 import { GradientCard } from '@/components/ui/cards/GradientCard';
+import { SceneHeader } from '@/components/ui/cards/SceneHeader';
 import { DividedList } from '@/components/ui/layout/DividedList';
 import { Heading } from '@/components/ui/text/Heading';
 import { Text } from '@/components/ui/text/Text';
 import { SUMMARY_LABELS } from '@/constants/summary';
-import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 function HighlightRow({ label, value, detail }) {
   return (
@@ -27,18 +26,14 @@ function HighlightRow({ label, value, detail }) {
 }
 
 export function SummaryHeader({ dates, highlights }) {
-  const isCompactLayout = useIsCompactLayout();
   return (
     <GradientCard hues={['purple', 'blue']} className="gap-2.5 p-2.5">
-      <View className="flex-row items-center">
-        <View className="flex-1 py-1.5 pl-3.5">
-          <Heading variant="heading">{SUMMARY_LABELS.title}</Heading>
-          <Text variant="caption" color="muted-foreground">
-            {dates}
-          </Text>
-        </View>
-        {!isCompactLayout && <Scene name="calendar" height={72} />}
-      </View>
+      <SceneHeader scene="calendar" sceneHeight={72} contentClassName="py-1.5 pl-3.5">
+        <Heading variant="heading">{SUMMARY_LABELS.title}</Heading>
+        <Text variant="caption" color="muted-foreground">
+          {dates}
+        </Text>
+      </SceneHeader>
       {highlights.length > 0 && (
         <View className="rounded-xl bg-background">
           <DividedList>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { openPeriodForm } from '@/components/navigation/routeActions';
 import { MissedLogButton } from '@/components/tracker/MissedLogButton';
 import { Button } from '@/components/ui/buttons/Button';
+import { RatioBar } from '@/components/ui/indicators/RatioBar';
 import {
   createDeleteItem,
   createEditItem,
@@ -16,25 +17,6 @@ import { formatPeriodDates, formatPeriodLength } from '@/lib/tracker/labels';
 import { getDayNumber } from '@/lib/tracker/periods';
 
 const FULL_WIDTH_DAYS = 42;
-
-function getBarWidth(dayCount) {
-  return `${Math.min(dayCount / FULL_WIDTH_DAYS, 1) * 100}%`;
-}
-
-function CycleBar({ periodDayCount, cycleDayCount }) {
-  return (
-    <View className="h-2">
-      <View
-        className="absolute h-2 rounded-full bg-border"
-        style={{ width: getBarWidth(cycleDayCount) }}
-      />
-      <View
-        className="absolute h-2 min-w-2 rounded-full bg-purple"
-        style={{ width: getBarWidth(periodDayCount) }}
-      />
-    </View>
-  );
-}
 
 /** Takes an `entry` of `buildCycleHistory`. */
 export function HistoryRow({ entry, today }) {
@@ -59,9 +41,9 @@ export function HistoryRow({ entry, today }) {
               : `${cycleLengthDays}-day cycle`}
           </Text>
         </View>
-        <CycleBar
-          periodDayCount={periodDayCount}
-          cycleDayCount={cycleLengthDays ?? currentDayNumber}
+        <RatioBar
+          ratio={periodDayCount / FULL_WIDTH_DAYS}
+          trackRatio={(cycleLengthDays ?? currentDayNumber) / FULL_WIDTH_DAYS}
         />
         <Text variant="caption" color="muted-foreground">
           {formatPeriodLength(entry)}

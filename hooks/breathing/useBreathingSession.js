@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToAppState } from '@/hooks/subscribeToAppState';
 import { useWakeLock } from '@/hooks/useWakeLock';
 import {
   advanceSession,
@@ -24,14 +24,14 @@ export function useBreathingSession() {
       return;
     }
     const intervalId = setInterval(() => setSession(advanceSession), TICK_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', (appState) => {
+    const unsubscribe = subscribeToAppState((appState) => {
       if (appState !== 'active') {
         setSession(pauseSession);
       }
     });
     return () => {
       clearInterval(intervalId);
-      subscription.remove();
+      unsubscribe();
     };
   }, [isRunning]);
 

@@ -1,25 +1,14 @@
-import { View } from 'react-native';
-
+import { Button } from '@/components/ui/buttons/Button';
 import { Card } from '@/components/ui/cards/Card';
-import { Icon } from '@/components/ui/icons/Icon';
-import { Heading } from '@/components/ui/text/Heading';
+import { IconHeading } from '@/components/ui/text/IconHeading';
 
-export function CalloutHeading({ hue, icon, title }) {
-  return (
-    <View className="flex-row items-center gap-2">
-      <Icon icon={icon} color={hue} />
-      <Heading color={hue} className="flex-1">
-        {title}
-      </Heading>
-    </View>
-  );
-}
-
-export function Callout({ hue, icon, title, children }) {
+/** `action` is an optional `{ label, onPress }`. */
+export function Callout({ hue, icon, title, action, children }) {
   return (
     <Card hue={hue} className="gap-2">
-      <CalloutHeading hue={hue} icon={icon} title={title} />
+      <IconHeading color={hue} icon={icon} title={title} />
       {children}
+      {action && <Button variant="inset" className="mt-1" {...action} />}
     </Card>
   );
 }

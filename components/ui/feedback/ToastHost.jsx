@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { Button } from '@/components/ui/buttons/Button';
+import { hideToast } from '@/components/ui/feedback/toast';
 import { Icon } from '@/components/ui/icons/Icon';
 import { Text } from '@/components/ui/text/Text';
 import { FLOATING_SHADOW } from '@/constants/theme';
@@ -16,7 +17,7 @@ const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 function ToastCard({ icon, color, message, action }) {
   function handleActionPress() {
-    Toast.hide();
+    hideToast();
     action.onPress();
   }
 

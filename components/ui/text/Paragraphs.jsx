@@ -1,10 +1,10 @@
 import { Text } from '@/components/ui/text/Text';
 
-/** Reading text. The parent sets the gap between paragraphs. */
-export function Paragraphs({ paragraphs }) {
+/** Reading text. The optional `renderText(paragraph)` returns inline content. The parent sets the gap. */
+export function Paragraphs({ paragraphs, renderText }) {
   return paragraphs.map((paragraph) => (
     <Text key={paragraph} variant="reading">
-      {paragraph}
+      {renderText ? renderText(paragraph) : paragraph}
     </Text>
   ));
 }
