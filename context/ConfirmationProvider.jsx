@@ -1,18 +1,9 @@
-import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/buttons/Button';
 import { Dialog } from '@/components/ui/overlays/Dialog';
-
-const ConfirmationContext = createContext(null);
-
-/**
- * Returns `requestConfirmation({ title, description, confirmLabel, cancelLabel, isDestructive })`,
- * which shows a dialog and resolves to whether the user confirmed.
- */
-export function useConfirmation() {
-  return use(ConfirmationContext);
-}
+import { ConfirmationContext } from '@/context/ConfirmationContext';
 
 export function ConfirmationProvider({ children }) {
   const [request, setRequest] = useState(null);

@@ -1,5 +1,5 @@
 import { showErrorToast, showToast } from '@/components/ui/feedback/toast';
-import { useConfirmation } from '@/context/ConfirmationProvider';
+import { useConfirmation } from '@/context/ConfirmationContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 /** Returns a handler that asks for confirmation, awaits `onDelete` and shows the outcome in a toast. */

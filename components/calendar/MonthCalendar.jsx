@@ -36,6 +36,43 @@ function EmptyHeader() {
   return null;
 }
 
+function MonthHeader({ month, accessory, onMonthChange }) {
+  function changeMonth(monthOffset) {
+    const nextMonth = addMonthsToMonth(month, monthOffset);
+    announceMessage(formatMonth(nextMonth));
+    onMonthChange(nextMonth);
+  }
+
+  return (
+    <View className="flex-row items-center pl-3">
+      <Heading variant="heading" className="flex-1">
+        {formatMonth(month)}
+      </Heading>
+      {accessory}
+      <IconButton label="Previous month" icon={ChevronLeft} onPress={() => changeMonth(-1)} />
+      <IconButton label="Next month" icon={ChevronRight} onPress={() => changeMonth(1)} />
+    </View>
+  );
+}
+
+function WeekdayRow({ initials }) {
+  return (
+    <View aria-hidden className="flex-row pb-1">
+      {initials.map((initial, index) => (
+        <Text
+          key={index}
+          variant="footnote"
+          weight="semibold"
+          color="muted-foreground"
+          className="flex-1 text-center"
+        >
+          {initial}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 /**
  * A controlled grid for `month`. `dayComponent` must be defined at module scope. It receives `date`,
  * `onPress` and, as `marking`, the entry of `markings` for its date.
@@ -51,35 +88,10 @@ export function MonthCalendar({
 }) {
   const { firstDay, initials } = WEEK_LAYOUTS[useSettingsStore((settings) => settings.weekStart)];
 
-  function changeMonth(monthCount) {
-    const nextMonth = addMonthsToMonth(month, monthCount);
-    announceMessage(formatMonth(nextMonth));
-    onMonthChange(nextMonth);
-  }
-
   return (
     <View>
-      <View className="flex-row items-center pl-3">
-        <Heading variant="heading" className="flex-1">
-          {formatMonth(month)}
-        </Heading>
-        {headerAccessory}
-        <IconButton label="Previous month" icon={ChevronLeft} onPress={() => changeMonth(-1)} />
-        <IconButton label="Next month" icon={ChevronRight} onPress={() => changeMonth(1)} />
-      </View>
-      <View aria-hidden className="flex-row pb-1">
-        {initials.map((initial, index) => (
-          <Text
-            key={index}
-            variant="footnote"
-            weight="semibold"
-            color="muted-foreground"
-            className="flex-1 text-center"
-          >
-            {initial}
-          </Text>
-        ))}
-      </View>
+      <MonthHeader month={month} accessory={headerAccessory} onMonthChange={onMonthChange} />
+      <WeekdayRow initials={initials} />
       <Calendar
         key={month}
         current={`${month}-01`}

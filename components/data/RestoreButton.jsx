@@ -2,7 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 
 import { Button } from '@/components/ui/buttons/Button';
 import { showErrorToast, showToast } from '@/components/ui/feedback/toast';
-import { useConfirmation } from '@/context/ConfirmationProvider';
+import { useConfirmation } from '@/context/ConfirmationContext';
 import { useRestoreRecords } from '@/hooks/data/useRestore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSettingsStore } from '@/stores/settingsStore';

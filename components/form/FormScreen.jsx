@@ -1,30 +1,33 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 
+import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormBody } from '@/components/form/FormBody';
 import { HeaderButton } from '@/components/navigation/HeaderButton';
 import { goBack } from '@/components/navigation/routeActions';
 import { Screen } from '@/components/navigation/Screen';
-import { Button } from '@/components/ui/buttons/Button';
 import { CloseButton } from '@/components/ui/buttons/CloseButton';
 import { Card } from '@/components/ui/cards/Card';
 import { ErrorMessage } from '@/components/ui/feedback/ErrorMessage';
 import { showToast } from '@/components/ui/feedback/toast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDeleteAction } from '@/hooks/useDeleteAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 const SAVE_ERROR_MESSAGE = 'Couldn’t save, try again. What you entered is still here.';
 
-function DeleteButton({ label, onDelete, onDeleted, ...messages }) {
-  const confirmAndDelete = useDeleteAction({
-    ...messages,
-    onDelete: () => onDelete().then(onDeleted),
-  });
-  return (
-    <Button variant="destructive-secondary" icon={Trash} label={label} onPress={confirmAndDelete} />
-  );
+/** Guards the route while `isDirty`. `finishForm` closes it without a confirmation. */
+function useFormExit(isDirty) {
+  const [isFinished, setIsFinished] = useState(false);
+
+  // The route closes in an effect, because the guard must first render as disabled.
+  useDiscardGuard(isDirty && !isFinished);
+  useEffect(() => {
+    if (isFinished) {
+      goBack();
+    }
+  }, [isFinished]);
+
+  return { isFinished, finishForm: () => setIsFinished(true) };
 }
 
 /**
@@ -44,21 +47,13 @@ export function FormScreen({
   children,
 }) {
   const { isDirty, errors } = useFormState({ control: form.control });
-  const [isFinished, setIsFinished] = useState(false);
-
-  // The route closes in an effect, because the guard must first render as disabled.
-  useDiscardGuard(isDirty && !isFinished);
-  useEffect(() => {
-    if (isFinished) {
-      goBack();
-    }
-  }, [isFinished]);
+  const { isFinished, finishForm } = useFormExit(isDirty);
 
   const [submitForm, isSaving] = useAsyncAction(
     form.handleSubmit(async (values) => {
       if ((await onSubmit(values)) !== false) {
         showToast(successMessage);
-        setIsFinished(true);
+        finishForm();
       }
     }),
     { onError: () => form.setError('root', { message: SAVE_ERROR_MESSAGE }) },
@@ -86,7 +81,7 @@ export function FormScreen({
         {body ?? (
           <FormBody>
             {children}
-            {deletion && <DeleteButton {...deletion} onDeleted={() => setIsFinished(true)} />}
+            {deletion && <DeleteButton {...deletion} onDeleted={finishForm} />}
           </FormBody>
         )}
       </FormProvider>

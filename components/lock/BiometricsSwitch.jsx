@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { BIOMETRIC_ICONS } from '@/components/lock/biometricIcons';
 import { IconTile } from '@/components/ui/icons/IconTile';
 import { SwitchRow } from '@/components/ui/rows/SwitchRow';
-import { useConfirmation } from '@/context/ConfirmationProvider';
+import { useConfirmation } from '@/context/ConfirmationContext';
 import { useUpdateSettings } from '@/hooks/settings/useUpdateSettings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSettingsStore } from '@/stores/settingsStore';

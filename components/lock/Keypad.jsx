@@ -15,33 +15,45 @@ const DIGIT_ROWS = [
 ];
 const ROW_GAP_RATIO = 0.2;
 
+function DigitKey({ digit, disabled, style, onPress }) {
+  const playHapticPulse = useHapticPulse();
+
+  function handlePress() {
+    playHapticPulse();
+    onPress(digit);
+  }
+
+  return (
+    <Touchable
+      disabled={disabled}
+      onPress={handlePress}
+      className={mergeClassNames(
+        'items-center justify-center rounded-full bg-card active:bg-blue-surface',
+        disabled && 'opacity-40',
+      )}
+      style={style}
+    >
+      <Text variant="display" weight="medium" maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
+        {digit}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** `accessoryKey` is an optional `{ label, icon, onPress }` for the key before 0. */
 export function Keypad({ keySize, disabled, accessoryKey, onDigitPress, onDeletePress }) {
-  const playHapticPulse = useHapticPulse();
   const keyStyle = { width: keySize, height: keySize };
   const iconKeyProps = { size: 28, disabled, style: keyStyle };
 
-  function pressDigit(digit) {
-    playHapticPulse();
-    onDigitPress(digit);
-  }
-
   function renderDigitKey(digit) {
     return (
-      <Touchable
+      <DigitKey
         key={digit}
+        digit={digit}
         disabled={disabled}
-        onPress={() => pressDigit(digit)}
-        className={mergeClassNames(
-          'items-center justify-center rounded-full bg-card active:bg-blue-surface',
-          disabled && 'opacity-40',
-        )}
         style={keyStyle}
-      >
-        <Text variant="display" weight="medium" maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
-          {digit}
-        </Text>
-      </Touchable>
+        onPress={onDigitPress}
+      />
     );
   }
 

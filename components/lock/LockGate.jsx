@@ -4,11 +4,9 @@ import { View } from 'react-native';
 import { LockScreen } from '@/components/lock/LockScreen';
 import { PrivacyOverlay } from '@/components/lock/PrivacyOverlay';
 import { HiddenByLockContext } from '@/context/HiddenByLockContext';
-import {
-  useAutoLock,
-  useOrphanedSecretCleanup,
-  useScreenPrivacy,
-} from '@/hooks/lock/useLockLifecycle';
+import { useAutoLock } from '@/hooks/lock/useAutoLock';
+import { useOrphanedSecretCleanup } from '@/hooks/lock/useOrphanedSecretCleanup';
+import { useScreenPrivacy } from '@/hooks/lock/useScreenPrivacy';
 import { useIsLocked } from '@/stores/lockStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 

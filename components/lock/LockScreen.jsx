@@ -2,11 +2,9 @@ import { useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { HelpScreen } from '@/components/help/HelpScreen';
-import {
-  ForgotPinScreen,
-  MissingPinScreen,
-  PinReadErrorScreen,
-} from '@/components/lock/PinRecoveryScreens';
+import { ForgotPinScreen } from '@/components/lock/ForgotPinScreen';
+import { MissingPinScreen } from '@/components/lock/MissingPinScreen';
+import { PinReadErrorScreen } from '@/components/lock/PinReadErrorScreen';
 import { UnlockScreen } from '@/components/lock/UnlockScreen';
 import { useBackgroundListener } from '@/hooks/lock/useBackgroundListener';
 import { useBiometricUnlock } from '@/hooks/lock/useBiometricUnlock';

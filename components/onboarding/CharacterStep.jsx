@@ -7,7 +7,7 @@ import { Screen } from '@/components/navigation/Screen';
 import { ScreenFooter } from '@/components/navigation/ScreenFooter';
 import { Button } from '@/components/ui/buttons/Button';
 import { DEFAULT_CHARACTER } from '@/constants/character';
-import { useConfirmation } from '@/context/ConfirmationProvider';
+import { useConfirmation } from '@/context/ConfirmationContext';
 import { useCompleteOnboarding } from '@/hooks/onboarding/useCompleteOnboarding';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 

@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import { openRoutineItemForm } from '@/components/navigation/routeActions';
 import { ScreenFooter } from '@/components/navigation/ScreenFooter';
-import { ROUTINE_STYLES } from '@/components/routines/routineStyles';
 import { Button } from '@/components/ui/buttons/Button';
 import { SceneCard } from '@/components/ui/cards/SceneCard';
 import { TitledCard } from '@/components/ui/cards/TitledCard';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { BulletList } from '@/components/ui/text/BulletList';
+import { ROUTINE_STYLES } from '@/constants/routines';
 import ROUTINE_SUGGESTIONS from '@/content/routineSuggestions.json';
 import { usePopulateRoutine } from '@/hooks/routines/useRoutineItems';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

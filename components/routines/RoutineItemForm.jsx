@@ -1,10 +1,9 @@
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Scene } from '@/components/illustrations/scenes/Scene';
-import { ROUTINE_STYLES } from '@/components/routines/routineStyles';
 import { Card } from '@/components/ui/cards/Card';
 import { RowLabel } from '@/components/ui/rows/RowLabel';
-import { MAX_ROUTINE_ITEM_LENGTH, ROUTINE_LABELS } from '@/constants/routines';
+import { MAX_ROUTINE_ITEM_LENGTH, ROUTINE_LABELS, ROUTINE_STYLES } from '@/constants/routines';
 import { useAddRoutineItem, useRenameRoutineItem } from '@/hooks/routines/useRoutineItems';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { routineItemSchema } from '@/schemas/routineItem';

@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ScreenFooter } from '@/components/navigation/ScreenFooter';
+import { CountCard } from '@/components/summary/CountCard';
+import { NoteCard } from '@/components/summary/NoteCard';
+import { PeriodsCard } from '@/components/summary/PeriodsCard';
+import { QuestionsCard } from '@/components/summary/QuestionsCard';
 import { ShareSummaryButton } from '@/components/summary/ShareSummaryButton';
-import { CountCard, NoteCard, PeriodsCard, QuestionsCard } from '@/components/summary/SummaryCards';
 import { SummaryHeader } from '@/components/summary/SummaryHeader';
 import { SummaryOptions } from '@/components/summary/SummaryOptions';
 import { ListBody } from '@/components/ui/layout/ListBody';

@@ -5,7 +5,8 @@ import { FlowField } from '@/components/tracker/FlowField';
 import { Badge } from '@/components/ui/indicators/Badge';
 import { DISCOMFORT_LABELS, MAX_DAY_NOTE_LENGTH } from '@/constants/dayLog';
 import { FUTURE_DATE_MESSAGE } from '@/constants/tracker';
-import { useDeleteDayLog, useSaveDayLog } from '@/hooks/tracker/useDayLogs';
+import { useDayLogDeletion } from '@/hooks/tracker/useDayLogDeletion';
+import { useSaveDayLog } from '@/hooks/tracker/useDayLogs';
 import { usePeriodSuggestion } from '@/hooks/tracker/usePeriodSuggestion';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -17,7 +18,7 @@ import { dayLogSchema } from '@/schemas/dayLog';
 export function DayLogForm({ date, dayLog, periods }) {
   const today = useCurrentDate();
   const saveDayLog = useSaveDayLog();
-  const deleteDayLog = useDeleteDayLog();
+  const deletion = useDayLogDeletion(date);
   const offerSuggestion = usePeriodSuggestion(periods);
   const form = useSchemaForm(
     dayLogSchema,
@@ -36,20 +37,13 @@ export function DayLogForm({ date, dayLog, periods }) {
     return true;
   }
 
-  const deletion = {
-    label: 'Delete this day’s log',
-    title: 'Delete this day’s log?',
-    successMessage: 'Log deleted',
-    onDelete: () => deleteDayLog(date),
-  };
-
   return (
     <FormScreen
       title={formatFullDate(date, today)}
       form={form}
       onSubmit={submitDayLog}
       successMessage="Log saved"
-      deletion={dayLog && deletion}
+      deletion={dayLog && { ...deletion, label: 'Delete this day’s log' }}
     >
       {period && (
         <Badge

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { useAdapters } from '@/context/AdaptersContext';
-import { useConfirmation } from '@/context/ConfirmationProvider';
+import { useConfirmation } from '@/context/ConfirmationContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 const BROWSER_HISTORY_DIALOG = {

@@ -1,6 +1,6 @@
 import { openPeriodForm } from '@/components/navigation/routeActions';
 import { showToast } from '@/components/ui/feedback/toast';
-import { useConfirmation } from '@/context/ConfirmationProvider';
+import { useConfirmation } from '@/context/ConfirmationContext';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentDate } from '@/hooks/useCurrentDate';

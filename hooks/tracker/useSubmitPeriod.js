@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { useConfirmation } from '@/context/ConfirmationProvider';
+import { useConfirmation } from '@/context/ConfirmationContext';
 import { useSavePeriod } from '@/hooks/tracker/usePeriods';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatDateRange, formatShortDate } from '@/lib/format';

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/cards/Card';
 import { TitledCard } from '@/components/ui/cards/TitledCard';
 import { RatioBar } from '@/components/ui/indicators/RatioBar';
 import { DividedList } from '@/components/ui/layout/DividedList';
@@ -30,48 +29,5 @@ export function PeriodsCard({ rows }) {
         ))}
       </DividedList>
     </TitledCard>
-  );
-}
-
-export function CountCard({ title, rows }) {
-  return (
-    <TitledCard title={title}>
-      <View className="gap-3 px-4 pb-4 pt-3">
-        {rows.map(({ label, value, ratio }) => (
-          <View key={label} accessible className="gap-1">
-            <View className="flex-row justify-between gap-3">
-              <Text className="shrink">{label}</Text>
-              <Text weight="semibold">{value}</Text>
-            </View>
-            <RatioBar ratio={ratio} />
-          </View>
-        ))}
-      </View>
-    </TitledCard>
-  );
-}
-
-export function QuestionsCard({ questions }) {
-  return (
-    <TitledCard title={SUMMARY_LABELS.questions}>
-      <DividedList>
-        {questions.map(({ id, text }) => (
-          <Text key={id} className="px-4 py-2.5">
-            {text}
-          </Text>
-        ))}
-      </DividedList>
-    </TitledCard>
-  );
-}
-
-export function NoteCard({ note }) {
-  return (
-    <Card accessible className="py-2.5">
-      <Text variant="caption" color="muted-foreground">
-        {note.date}
-      </Text>
-      <Text>{note.text}</Text>
-    </Card>
   );
 }
