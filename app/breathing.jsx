@@ -11,7 +11,8 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 
 export default function BreathingRoute() {
   const colors = useThemeColors();
-  const { session, onCycleCountChange, onStart, onPause, onReset } = useBreathingSession();
+  const { session, setCycleCount, startBreathing, pauseBreathing, resetBreathing } =
+    useBreathingSession();
   const { status, cycleCount } = session;
 
   return (
@@ -25,19 +26,21 @@ export default function BreathingRoute() {
           {status === 'idle' && (
             <SessionSetup
               cycleCount={cycleCount}
-              onCycleCountChange={onCycleCountChange}
-              onStart={onStart}
+              onCycleCountChange={setCycleCount}
+              onStart={startBreathing}
             />
           )}
           {(status === 'running' || status === 'paused') && (
             <SessionControls
               session={session}
-              onPause={onPause}
-              onResume={onStart}
-              onStop={onReset}
+              onPause={pauseBreathing}
+              onResume={startBreathing}
+              onStop={resetBreathing}
             />
           )}
-          {status === 'finished' && <SessionSummary cycleCount={cycleCount} onRestart={onReset} />}
+          {status === 'finished' && (
+            <SessionSummary cycleCount={cycleCount} onRestart={resetBreathing} />
+          )}
         </ScrollBody>
       </LinearGradient>
     </Screen>

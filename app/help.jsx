@@ -1,11 +1,11 @@
-import { HelpView } from '@/components/help/HelpView';
+import { HelpScreen } from '@/components/help/HelpScreen';
 import { goBack } from '@/components/navigation/routeActions';
 import { useSetting } from '@/hooks/settings/useSetting';
 
 export default function HelpRoute() {
   const [countryCode, saveCountryCode] = useSetting('helpCountry');
   return (
-    <HelpView
+    <HelpScreen
       countryCode={countryCode}
       onCountryChange={saveCountryCode}
       hasLinks

@@ -18,7 +18,7 @@ export function useHardwareBack(onBack, { isEnabled = true } = {}) {
 
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') {
-      return undefined;
+      return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();

@@ -2,8 +2,8 @@ import { create } from 'zustand';
 
 export const useOverlayStore = create(() => ({ overlayCount: 0 }));
 
-function addToOverlayCount(difference) {
-  useOverlayStore.setState(({ overlayCount }) => ({ overlayCount: overlayCount + difference }));
+function addToOverlayCount(delta) {
+  useOverlayStore.setState(({ overlayCount }) => ({ overlayCount: overlayCount + delta }));
 }
 
 /** Counts one open dialog or sheet until the returned function is called. */

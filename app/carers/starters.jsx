@@ -8,7 +8,7 @@ import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { STARTER_TOPIC_STYLES } from '@/constants/carers';
 import { listConversationStarters, STARTER_TOPICS } from '@/lib/carers';
 
-const TOPIC_LABELS = Object.fromEntries(STARTER_TOPICS.map((topic) => [topic, topic]));
+const STARTER_TOPIC_LABELS = Object.fromEntries(STARTER_TOPICS.map((topic) => [topic, topic]));
 
 export default function ConversationStartersRoute() {
   const [topic, setTopic] = useState(STARTER_TOPICS[0]);
@@ -16,7 +16,7 @@ export default function ConversationStartersRoute() {
   return (
     <Screen title="Conversation starters">
       <ScrollBody>
-        <ChipBar label="Topic" labels={TOPIC_LABELS} value={topic} onChange={setTopic} />
+        <ChipBar label="Topic" labels={STARTER_TOPIC_LABELS} value={topic} onChange={setTopic} />
         <TopicBanner
           title="One is plenty"
           caption="Say it at a quiet moment, or copy it into a message."

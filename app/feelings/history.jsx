@@ -23,10 +23,10 @@ function EmptyCheckInHistory() {
 }
 
 export default function CheckInHistoryRoute() {
-  const { query, loadNextPage } = useCheckIns();
+  const { query: checkInsQuery, loadNextPage } = useCheckIns();
   return (
     <Screen title="Past check-ins">
-      <QueryBoundary queries={[query]}>
+      <QueryBoundary queries={[checkInsQuery]}>
         {(checkIns) =>
           checkIns.length === 0 ? (
             <EmptyCheckInHistory />

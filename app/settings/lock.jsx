@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 
 import { BiometricsSwitch } from '@/components/lock/BiometricsSwitch';
-import { LockExplainer } from '@/components/lock/LockExplainer';
+import { LockFeaturesCard } from '@/components/lock/LockFeaturesCard';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/buttons/Button';
 import { SceneCard } from '@/components/ui/cards/SceneCard';
@@ -65,7 +65,7 @@ export default function LockSettingsRoute() {
     <Screen title="App lock">
       <ScrollBody>
         {isLockEnabled ? <EnabledLockSettings /> : <DisabledLockSettings />}
-        <LockExplainer />
+        <LockFeaturesCard />
       </ScrollBody>
     </Screen>
   );

@@ -10,7 +10,6 @@ import { BREATHING_SAFETY_NOTICE } from '@/constants/breathing';
 import { usePhaseFeedback } from '@/hooks/breathing/usePhaseFeedback';
 import { getCyclePosition } from '@/lib/breathing';
 
-/** The instructions and buttons of a running or paused `session`. */
 export function SessionControls({ session, onPause, onResume, onStop }) {
   const isPaused = session.status === 'paused';
   const { cycleIndex, phase } = getCyclePosition(session.elapsedSeconds);

@@ -53,7 +53,7 @@ function buildMarkings(month, selectedDate, today) {
 }
 
 /**
- * Every date is selectable, so that the caller can explain why it refuses one.
+ * Every date is selectable, so that the caller can explain why it rejects one.
  * `children` are drawn above the calendar.
  */
 export function DateSheet({ title, initialDate, selectedDate, onSelect, onClose, children }) {

@@ -7,7 +7,6 @@ import { IconTile } from '@/components/ui/icons/IconTile';
 import { Text } from '@/components/ui/text/Text';
 import { useCopyText } from '@/hooks/carers/useCopyText';
 
-/** A conversation starter in a speech bubble, beside its copy button. */
 export function StarterCard({ text, hue }) {
   const copyText = useCopyText();
   return (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { HelpScreen } from '@/components/help/HelpScreen';
+import { StandaloneHelpScreen } from '@/components/help/StandaloneHelpScreen';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
@@ -11,7 +11,7 @@ export function FatalErrorScreen({ title, message, onRetry }) {
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
   if (isHelpOpen) {
-    return <HelpScreen onBack={() => setIsHelpOpen(false)} />;
+    return <StandaloneHelpScreen onBack={() => setIsHelpOpen(false)} />;
   }
   return (
     <Screen headerLeft={null}>

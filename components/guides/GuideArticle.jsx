@@ -15,7 +15,7 @@ import { getGuideTexts } from '@/lib/learn/guideText';
 
 const TRUNCATED_SECTION_COUNT = 2;
 
-function Reassurance({ children }) {
+function ReassuranceCard({ children }) {
   return (
     <GradientCard hues={['green', 'teal']} className="gap-2">
       <IconHeading color="green" icon={Heart} title="Reassurance" />
@@ -44,7 +44,7 @@ export function GuideArticle({ guide, isTruncated }) {
 
   return (
     <>
-      <Reassurance>{renderText(guide.reassurance)}</Reassurance>
+      <ReassuranceCard>{renderText(guide.reassurance)}</ReassuranceCard>
       <Accordion.Root
         type="multiple"
         defaultValue={guide.sections.map((section) => section.heading)}

@@ -6,17 +6,17 @@ import { IconButton } from '@/components/ui/buttons/IconButton';
 import { BottomSheet } from '@/components/ui/overlays/BottomSheet';
 
 export function TextSizeButton() {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <IconButton
         label="Change text size"
         icon={ALargeSmall}
         size={28}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isOpen && (
-        <BottomSheet title="Make it easy to read" onClose={() => setIsOpen(false)}>
+      {isSheetOpen && (
+        <BottomSheet title="Make it easy to read" onClose={() => setIsSheetOpen(false)}>
           <TextSizeControl />
         </BottomSheet>
       )}

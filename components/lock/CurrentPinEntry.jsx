@@ -21,7 +21,7 @@ function getErrorMessage(outcome, failureCount) {
   return null;
 }
 
-/** Asks for the stored PIN, on the app's one attempt count. Other props go to PinEntry. */
+/** Verifies the stored PIN. All instances share one failure count. Other props go to PinEntry. */
 export function CurrentPinEntry({ hint, onVerified, ...props }) {
   const { failureCount = 0, lockoutSeconds = 0 } = usePinStatus().data ?? {};
   const verifyPin = useVerifyPin();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
 
-import { HelpScreen } from '@/components/help/HelpScreen';
+import { StandaloneHelpScreen } from '@/components/help/StandaloneHelpScreen';
 import { ForgotPinScreen } from '@/components/lock/ForgotPinScreen';
 import { MissingPinScreen } from '@/components/lock/MissingPinScreen';
 import { PinReadErrorScreen } from '@/components/lock/PinReadErrorScreen';
@@ -16,10 +16,10 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 function ResettingHelpScreen({ onBack }) {
   const [backgroundCount, setBackgroundCount] = useState(0);
   useBackgroundListener(() => setBackgroundCount(backgroundCount + 1));
-  return <HelpScreen key={backgroundCount} onBack={onBack} />;
+  return <StandaloneHelpScreen key={backgroundCount} onBack={onBack} />;
 }
 
-/** Chooses among the screens that are open to anyone. None of them uses the router. */
+/** Selects among the screens that need no authentication. None of them uses the router. */
 export function LockScreen() {
   const [screenName, setScreenName] = useState('unlock');
   const { data: pinStatus, isError, isSuccess, refetch } = usePinStatus();

@@ -11,7 +11,7 @@ import { useAppState } from '@/hooks/useAppState';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { mergeClassNames } from '@/lib/classNames';
 
-// Space is reserved for the longest message, so that the keypad never moves under a finger.
+// Space is reserved for the longest message, so that the keypad does not move during entry.
 const MESSAGE_LINE_COUNT = 2;
 
 const SHAKE_ANIMATION = {

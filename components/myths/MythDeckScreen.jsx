@@ -44,13 +44,13 @@ function DeckControls({ isFlipped, onFlip, onMove }) {
 
 export function MythDeckScreen({ initialIndex }) {
   const [{ index, isFlipped }, setCardState] = useState({ index: initialIndex, isFlipped: false });
-  const scrollRef = useRef(null);
+  const scrollViewRef = useRef(null);
   const entry = MYTHS[index];
 
   function showCard(cardState) {
     setCardState(cardState);
-    // The badge that tells a myth from a fact must not stay scrolled out of view.
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    // The badge that distinguishes a myth from a fact must not stay scrolled out of view.
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   function flipCard() {
@@ -70,7 +70,7 @@ export function MythDeckScreen({ initialIndex }) {
       title="Myth busters"
       headerRight={<MythTopicPicker selectedGuideId={entry.guideId} onSelect={moveToGuide} />}
     >
-      <ScrollBody ref={scrollRef}>
+      <ScrollBody ref={scrollViewRef}>
         <Text variant="caption" weight="semibold" color="muted-foreground" className="text-center">
           {index + 1} of {MYTHS.length}
         </Text>

@@ -28,12 +28,12 @@ const TOPIC_OPTIONS = GUIDES.filter((guide) => countMyths(guide) > 0).map((guide
 
 /** A header button that opens a sheet of guides, and calls `onSelect` with the chosen guide's id. */
 export function MythTopicPicker({ selectedGuideId, onSelect }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
-      <HeaderButton label="Topics" onPress={() => setIsOpen(true)} />
-      {isOpen && (
+      <HeaderButton label="Topics" onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
         <RadioSheet
           title="Jump to a topic"
           label="Topics"
@@ -41,7 +41,7 @@ export function MythTopicPicker({ selectedGuideId, onSelect }) {
           selectedValue={selectedGuideId}
           rowClassName="py-2 pl-2"
           onSelect={onSelect}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

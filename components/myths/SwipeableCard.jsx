@@ -29,8 +29,8 @@ export function SwipeableCard({ onPress, onSwipe, children }) {
     .onUpdate((event) => {
       translateX.set(isMotionReduced ? 0 : event.translationX);
     })
-    .onEnd((event, isCompleted) => {
-      const offset = isCompleted ? getSwipeOffset(event) : 0;
+    .onEnd((event, isSuccessful) => {
+      const offset = isSuccessful ? getSwipeOffset(event) : 0;
       if (offset === 0) {
         translateX.set(withTiming(0, TIMING_CONFIG));
       } else if (isMotionReduced) {

@@ -29,7 +29,7 @@ export function QuizQuestion({ question, selectedIndex, onSelect }) {
   const { isMotionReduced } = useAppTheme();
   const isCompactLayout = useIsCompactLayout();
   const playHapticPulse = useHapticPulse();
-  const scrollRef = useRef(null);
+  const scrollViewRef = useRef(null);
   useAnnouncement(prompt);
 
   function selectOption(optionIndex) {
@@ -39,12 +39,12 @@ export function QuizQuestion({ question, selectedIndex, onSelect }) {
 
   // Scrolling to the end instead would hide the start of feedback that is taller than the viewport.
   function scrollToFeedback({ nativeEvent }) {
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
   }
 
   return (
     // An answer disables every option, so a keyboard can scroll only if the body takes focus itself.
-    <ScrollBody ref={scrollRef} tabIndex={0}>
+    <ScrollBody ref={scrollViewRef} tabIndex={0}>
       {!isCompactLayout && (
         <CoverPanel guideId={guideId} coverHeight={104} className="rounded-card" />
       )}

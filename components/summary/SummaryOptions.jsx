@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/rows/RowGroup';
 import { SwitchRow } from '@/components/ui/rows/SwitchRow';
 import { Footnote } from '@/components/ui/text/Footnote';
 
-/** The switches are in a sheet, so that one stray tap by a reader cannot reveal the notes. */
+/** The switches are in a sheet, so that one accidental press cannot reveal the notes. */
 export function SummaryOptions({ options, hasQuestions, onChange }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -37,9 +37,9 @@ export function useBreathingSession() {
 
   return {
     session,
-    onCycleCountChange: (cycleCount) => setSession({ ...INITIAL_SESSION, cycleCount }),
-    onStart: () => setSession(startSession),
-    onPause: () => setSession(pauseSession),
-    onReset: () => setSession(resetSession),
+    setCycleCount: (cycleCount) => setSession({ ...INITIAL_SESSION, cycleCount }),
+    startBreathing: () => setSession(startSession),
+    pauseBreathing: () => setSession(pauseSession),
+    resetBreathing: () => setSession(resetSession),
   };
 }

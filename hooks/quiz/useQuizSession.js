@@ -15,8 +15,11 @@ export function useQuizSession(guideId) {
   const [saveState, setSaveState] = useState({ status: 'unsaved' });
 
   async function saveAttempt(finalAnswers) {
-    const best = await addQuizAttempt({ guideId, score: calculateScore(questions, finalAnswers) });
-    setSaveState({ status: 'saved', ...best });
+    const bestScoreResult = await addQuizAttempt({
+      guideId,
+      score: calculateScore(questions, finalAnswers),
+    });
+    setSaveState({ status: 'saved', ...bestScoreResult });
   }
 
   const [submitAnswer] = useAsyncAction(

@@ -2,7 +2,7 @@ import { G } from 'react-native-svg';
 
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
-/** Tick, 12 × 9 units, centred on the origin. */
+/** Check mark, 12 × 9 units, centred on the origin. */
 export function CheckMark({ color, transform }) {
   return (
     <G transform={transform}>

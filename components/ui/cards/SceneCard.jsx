@@ -3,7 +3,7 @@ import { Card } from '@/components/ui/cards/Card';
 import { Heading } from '@/components/ui/text/Heading';
 import { Text } from '@/components/ui/text/Text';
 
-/** A screen's introduction, above a Scene that stands on the card's bottom edge. */
+/** A screen's introduction, above a Scene aligned to the card's bottom edge. */
 export function SceneCard({ scene, hue, title, message }) {
   return (
     <Card hue={hue} className="items-center gap-1 pb-0 pt-5">

@@ -9,16 +9,9 @@ const STROKE_WIDTH_RATIO = 0.11;
 
 /**
  * A ring around the text "value/total", which a screen reader reads as `label`. `size` is the
- * diameter at the default text size, `color` a token name, and `textVariant` a variant of Text.
+ * diameter at the default text size, and `textVariant` a variant of Text.
  */
-export function ProgressRing({
-  value,
-  total,
-  label,
-  size = 70,
-  color = 'green',
-  textVariant = 'reading',
-}) {
+export function ProgressRing({ value, total, label, size = 70, textVariant = 'reading' }) {
   const { colors, isMotionReduced, textScaleFactor } = useAppTheme();
   const percentage = total === 0 ? 0 : (100 * value) / total;
   const diameter = size * textScaleFactor;
@@ -33,7 +26,7 @@ export function ProgressRing({
         duration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
         rotation={0}
         lineCap="round"
-        tintColor={colors[color]}
+        tintColor={colors.green}
         backgroundColor={colors.border}
       >
         {() => (

@@ -3,8 +3,8 @@ import { ScrollView } from 'react-native';
 import { useScrollContentStyle } from '@/hooks/useScrollContentStyle';
 
 /** A screen's scrolling column of cards. */
-export function ScrollBody({ hasFloatingButton, ...props }) {
-  const contentStyle = useScrollContentStyle({ hasFloatingButton });
+export function ScrollBody(props) {
+  const contentStyle = useScrollContentStyle();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -35,10 +35,10 @@ function MenuItem({ label, icon, color, onPress }) {
 
 /** A button that opens a sheet of `items` (`[{ label, icon, color, onPress }]`) for `itemName`. */
 export function OverflowMenu({ itemName, items }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectItem(item) {
-    setIsOpen(false);
+    setIsSheetOpen(false);
     item.onPress();
   }
 
@@ -49,10 +49,10 @@ export function OverflowMenu({ itemName, items }) {
         icon={EllipsisVertical}
         color="muted-foreground"
         size={20}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isOpen && (
-        <BottomSheet title={itemName} onClose={() => setIsOpen(false)}>
+      {isSheetOpen && (
+        <BottomSheet title={itemName} onClose={() => setIsSheetOpen(false)}>
           <RowGroup role="menu">
             {items.map((item) => (
               <MenuItem key={item.label} {...item} onPress={() => selectItem(item)} />

@@ -6,7 +6,7 @@ import { RowLabel } from '@/components/ui/rows/RowLabel';
 import { useTransitionStyle } from '@/hooks/useTransitionStyle';
 import { mergeClassNames } from '@/lib/classNames';
 
-const THUMB_TRAVEL = 20;
+const CHECKED_THUMB_OFFSET = 20;
 
 /**
  * An unframed row for a Card. The whole row is the switch, because the native Switch is a smaller
@@ -30,7 +30,10 @@ export function SwitchRow({ title, subtitle, leading, value, onValueChange }) {
         )}
       >
         <Animated.View
-          style={[transitionStyle, { transform: [{ translateX: value ? THUMB_TRAVEL : 0 }] }]}
+          style={[
+            transitionStyle,
+            { transform: [{ translateX: value ? CHECKED_THUMB_OFFSET : 0 }] },
+          ]}
         >
           <View className="h-6 w-6 rounded-full bg-background" />
         </Animated.View>

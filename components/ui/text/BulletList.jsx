@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text/Text';
 
 /** `items` are strings. The optional `renderText(item)` returns an item's inline content. */
-export function BulletList({ items, isOrdered = false, variant = 'reading', color, renderText }) {
+export function BulletList({ items, isOrdered = false, variant = 'reading', renderText }) {
   return (
     <View role="list" className="gap-2">
       {items.map((item, index) => (
@@ -12,12 +12,11 @@ export function BulletList({ items, isOrdered = false, variant = 'reading', colo
             aria-hidden={!isOrdered}
             variant={variant}
             weight="bold"
-            color={color}
             className={isOrdered ? 'min-w-4' : 'pl-1'}
           >
             {isOrdered ? `${index + 1}.` : '•'}
           </Text>
-          <Text variant={variant} color={color} className="flex-1">
+          <Text variant={variant} className="flex-1">
             {renderText ? renderText(item) : item}
           </Text>
         </View>

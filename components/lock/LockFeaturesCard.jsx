@@ -31,7 +31,7 @@ const LOCK_FEATURES = [
   },
 ];
 
-export function LockExplainer() {
+export function LockFeaturesCard() {
   return (
     <TitledCard title="How it works">
       <DividedList>
