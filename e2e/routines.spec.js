@@ -35,3 +35,11 @@ test('a dragged routine item keeps its new position after a reload', async ({ pa
     'Pack my bag',
   ]);
 });
+
+test('the chip of the selected routine scrolls into view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openApp(page, { path: '/routines?kind=weekly', textScale: 'xl' });
+
+  await expect(page.getByRole('radio', { name: 'Weekly' })).toBeInViewport({ ratio: 1 });
+});

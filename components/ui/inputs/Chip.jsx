@@ -6,17 +6,17 @@ import { Text } from '@/components/ui/text/Text';
 import { mergeClassNames } from '@/lib/classNames';
 
 /** `role` is 'radio' in a single-choice group and 'checkbox' in a multiple-choice group. */
-export function Chip({ label, role, isSelected, onPress }) {
+export function Chip({ label, role, isSelected, ...props }) {
   const color = isSelected ? 'primary-foreground' : 'foreground';
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
-      onPress={onPress}
       className={mergeClassNames(
         'max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-4',
         isSelected ? 'bg-primary' : 'bg-card',
       )}
+      {...props}
     >
       {isSelected && role === 'checkbox' && <Icon icon={Check} color={color} size={16} />}
       <Text weight="medium" color={color} className="shrink">
