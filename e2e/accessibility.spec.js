@@ -7,7 +7,7 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const MIN_TARGET_SIZE = 44;
 // WCAG exempts links inside a sentence, so role="link" is not listed.
 const CONTROL_SELECTOR =
-  'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], [role=menuitem]';
+  'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
 
 async function findAxeViolations(page, runOnly) {
   const { violations } = await page.evaluate((options) => window.axe.run(options), {

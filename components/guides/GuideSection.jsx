@@ -7,22 +7,21 @@ import { Diagram } from '@/components/illustrations/diagrams/Diagram';
 import { Touchable } from '@/components/ui/buttons/Touchable';
 import { Icon } from '@/components/ui/icons/Icon';
 import { BulletList } from '@/components/ui/text/BulletList';
+import { Heading } from '@/components/ui/text/Heading';
 import { Paragraphs } from '@/components/ui/text/Paragraphs';
-import { Text } from '@/components/ui/text/Text';
 
+// The trigger is a sibling of the heading, because a native button hides the roles of its children.
 function SectionHeader({ heading }) {
   const { isExpanded } = Accordion.useItemContext();
   return (
-    <Accordion.Header role="heading" aria-level={2}>
+    <View className="py-3 pl-4 pr-12">
+      <Heading variant="reading">{heading}</Heading>
       <Accordion.Trigger asChild>
-        <Touchable className="flex-row items-center gap-3 px-4 py-3">
-          <Text variant="reading" weight="semibold" className="flex-1">
-            {heading}
-          </Text>
+        <Touchable aria-label={heading} className="absolute inset-0 items-end justify-center pr-4">
           <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
         </Touchable>
       </Accordion.Trigger>
-    </Accordion.Header>
+    </View>
   );
 }
 

@@ -4,7 +4,7 @@ import { MAX_CONSTRAINED_FONT_SCALE } from '@/constants/theme';
 
 export function HeaderButton({ label, ...props }) {
   return (
-    <Touchable className="items-center justify-center px-2" {...props}>
+    <Touchable aria-label={label} className="items-center justify-center px-2" {...props}>
       <Text
         weight="semibold"
         color="primary"

@@ -8,6 +8,7 @@ import { useHapticPulse } from '@/hooks/useHapticPulse';
 
 // iOS has no trait for `tab` or `tablist`. Its own `tabbar` role throws on Android.
 const ROLE_PROPS = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Draws each tab from the `title` and `icon` of its options. Its height follows the text size. */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -21,6 +22,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   return (
     <View
       {...ROLE_PROPS}
+      collapsable={false}
       className="flex-row border-t border-border bg-background"
       style={{ paddingBottom: insets.bottom }}
     >
@@ -31,7 +33,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}
             className="flex-1 items-center gap-0.5 py-2"

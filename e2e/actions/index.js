@@ -19,7 +19,7 @@ export function enterText(page, label, text) {
 
 export async function selectMenuItem(page, itemName, menuItemName) {
   await pressButton(page, `Options for ${itemName}`);
-  await pressControl(page, 'menuitem', menuItemName);
+  await pressButton(page, menuItemName);
 }
 
 export async function waitUntilLoaded(page) {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { pressButton } from '@/test/actions';
 import { enterNewPin, enterPin, enterWrongPins, renderLockedApp } from '@/test/actions/lock';
 import { advanceTime } from '@/test/deviceEvents';
@@ -25,7 +26,7 @@ describe('acceptance check 11: app lock', () => {
 
     await enterPin('2580');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
   });
 
   it('starts a 30-second lockout after five wrong PINs', async () => {
@@ -43,6 +44,6 @@ describe('acceptance check 11: app lock', () => {
     await advanceTime(30_000);
     await enterPin('2580');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
   });
 });

@@ -32,7 +32,7 @@ export async function enterText(label, text) {
 
 export async function selectMenuItem(itemName, menuItemName) {
   await pressButton(`Options for ${itemName}`);
-  await pressControl('menuitem', menuItemName);
+  await pressButton(menuItemName);
 }
 
 /** Deletes a list item from its overflow menu and confirms the dialog. */

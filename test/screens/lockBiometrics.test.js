@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { pressButton, pressControl } from '@/test/actions';
 import {
   createAdaptersWithPin,
@@ -92,7 +93,7 @@ describe('biometric unlock', () => {
   it('unlocks from the automatic prompt', async () => {
     await renderWithFaceEnrolled({ isMatch: true });
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeOnTheScreen();
   });
 
   it('does not prompt while the setting is off', async () => {
@@ -135,7 +136,7 @@ describe('biometric unlock', () => {
 
     await enterPin('2580');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeOnTheScreen();
   });
 
   it('suggests an export before reinstalling for a forgotten PIN', async () => {
@@ -172,7 +173,7 @@ describe('biometric unlock', () => {
 
     await setAppState('active');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeOnTheScreen();
   });
 
   it('stays locked when the app resumes long after the match', async () => {

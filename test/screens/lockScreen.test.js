@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
+import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { doublePressControl, pressButton } from '@/test/actions';
 import {
   createAdaptersWithPin,
@@ -46,7 +47,7 @@ describe('keypad', () => {
     await pressButton('Delete last number');
     await enterPin('80');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeOnTheScreen();
   });
 
   it('counts a double tap on the last digit as one attempt', async () => {
@@ -179,7 +180,7 @@ describe('secure store failures', () => {
     await renderAfterFailedRead();
 
     expect(screen.getByText('Couldn’t check the lock')).toBeOnTheScreen();
-    expect(screen.queryByRole('tab', { name: 'Home' })).not.toBeOnTheScreen();
+    expect(screen.queryByRole(TAB_ROLE, { name: 'Home' })).not.toBeOnTheScreen();
   });
 
   it('shows the keypad after a successful retry', async () => {
@@ -260,7 +261,7 @@ describe('app switcher', () => {
     await setAppState('inactive');
     await setAppState('active');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeOnTheScreen();
   });
 
   it('enables native protection while a PIN is set', async () => {

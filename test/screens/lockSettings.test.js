@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { pressButton } from '@/test/actions';
 import { enterNewPin, enterPin, enterWrongPins, renderUnlockedApp } from '@/test/actions/lock';
 import { backgroundAndResumeApp } from '@/test/deviceEvents';
@@ -51,7 +52,7 @@ describe('setting a PIN', () => {
     await enterNewPin('2580');
     await restartApp(adapters);
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeOnTheScreen();
   });
 });
 
@@ -104,7 +105,7 @@ describe('removing the PIN', () => {
     await enterPin('2580');
     await restartApp(adapters);
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeOnTheScreen();
   });
 
   it('empties the secure store', async () => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { doublePressControl, enterText, pressButton, pressControl } from '@/test/actions';
 import { enterPin, renderUnlockedApp } from '@/test/actions/lock';
 import { buildExportBlob, buildRecord } from '@/test/builders/userData';
@@ -116,7 +117,7 @@ describe('restore', () => {
 
     await restoreFile(files);
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
   });
 
   it('removes the old records from a tab that stays mounted', async () => {
@@ -124,7 +125,7 @@ describe('restore', () => {
     const { files } = await renderApp({ url: '/tracker', records: { dayLogs } });
 
     await restoreFile(files, { dayLogs: [] });
-    await pressControl('tab', 'Tracker');
+    await pressControl(TAB_ROLE, 'Tracker');
 
     expect(screen.getByRole('button', { name: 'Tuesday 10 March' })).toBeOnTheScreen();
   });
@@ -156,7 +157,7 @@ describe('restore', () => {
     await pressButton('Restore this file');
     await pressButton('Restore');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
     expect(router.canGoBack()).toBe(false);
   });
 

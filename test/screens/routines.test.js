@@ -262,7 +262,7 @@ describe('routine order', () => {
 
     await pressButton(`Options for ${label}`);
 
-    expect(screen.queryByRole('menuitem', { name: menuItemName })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: menuItemName })).not.toBeOnTheScreen();
   });
 
   it('shows an error when a reorder fails', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { pressButton, pressControl } from '@/test/actions';
 import { selectCountry } from '@/test/actions/help';
 import { renderUnlockedApp } from '@/test/actions/lock';
@@ -49,7 +50,7 @@ describe('changing a setting', () => {
 
     await pressControl('switch', /Haptics/);
     await pressButton('Back');
-    await pressControl('tab', 'Me');
+    await pressControl(TAB_ROLE, 'Me');
 
     expect(haptics.playPulse).not.toHaveBeenCalled();
   });

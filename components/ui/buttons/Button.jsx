@@ -44,6 +44,8 @@ export function Button({
 
   return (
     <Touchable
+      // Without a label, Android keeps "busy" as the name of a button that was once busy.
+      aria-label={label}
       aria-busy={isBusy}
       disabled={disabled}
       className={getButtonClassName({ variant, disabled, className })}

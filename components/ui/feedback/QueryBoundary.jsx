@@ -24,7 +24,11 @@ export function QueryBoundary({ queries, children }) {
   if (queries.some((query) => query.isPending)) {
     return (
       <View className="grow items-center justify-center p-8">
-        <ActivityIndicator aria-label="Loading" color={colors['muted-foreground']} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading"
+          color={colors['muted-foreground']}
+        />
       </View>
     );
   }

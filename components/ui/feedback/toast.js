@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { announceMessage } from '@/components/ui/feedback/announcements';
@@ -20,6 +21,8 @@ export function showToast(message, action) {
 /** Waits for the app to be unlocked, so that the toast cannot expire behind the lock screen. */
 export function showErrorToast(message) {
   runWhenUnlocked(() => {
+    // On Android, the keyboard would cover the toast.
+    Keyboard.dismiss();
     announceMessage(message);
     Toast.show({ type: 'error', text1: message, visibilityTime: LONG_DURATION_MS });
   });

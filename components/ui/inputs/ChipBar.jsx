@@ -30,7 +30,7 @@ export function ChipBar({ label, labels, value, onChange }) {
       ref={scrollViewRef}
       horizontal
       role="radiogroup"
-      aria-label={label}
+      accessibilityLabel={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}

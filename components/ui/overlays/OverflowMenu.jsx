@@ -20,11 +20,7 @@ export function createDeleteItem(onPress) {
 
 function MenuItem({ label, icon, color, onPress }) {
   return (
-    <Touchable
-      role="menuitem"
-      onPress={onPress}
-      className="min-h-14 flex-row items-center gap-3 px-4"
-    >
+    <Touchable onPress={onPress} className="min-h-14 flex-row items-center gap-3 px-4">
       <Icon icon={icon} color={color} />
       <Text weight="medium" color={color} className="flex-1">
         {label}
@@ -53,7 +49,7 @@ export function OverflowMenu({ itemName, items }) {
       />
       {isSheetOpen && (
         <BottomSheet title={itemName} onClose={() => setIsSheetOpen(false)}>
-          <RowGroup role="menu">
+          <RowGroup>
             {items.map((item) => (
               <MenuItem key={item.label} {...item} onPress={() => selectItem(item)} />
             ))}
