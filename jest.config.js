@@ -15,6 +15,7 @@ const sharedConfig = {
   setupFilesAfterEnv: [
     '<rootDir>/test/setup/consoleGuard.js',
     '<rootDir>/test/setup/nativeMocks.js',
+    '<rootDir>/test/setup/stackTraceLimit.js',
   ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',

@@ -5,13 +5,14 @@ const { defineConfig } = require('@playwright/test');
 
 const PORT = process.env.E2E_PORT ?? '8090';
 const BASE_URL = `http://127.0.0.1:${PORT}`;
+// The headless shell has no browser interface to draw, so it opens each page faster.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 function findChromium() {
-  const executablePath = process.env.PATH.split(path.delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
-    )
-    .find((candidate) => fs.existsSync(candidate));
+  const directories = process.env.PATH.split(path.delimiter);
+  const executablePath = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find((candidate) => fs.existsSync(candidate));
   if (!executablePath) {
     throw new Error('chromium is not on PATH, and CHROMIUM_PATH is not set');
   }
@@ -30,7 +31,10 @@ module.exports = defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      args: ['--disable-gpu'],
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },

@@ -32,7 +32,9 @@ function checkBundle(platform) {
 }
 
 async function checkBundles() {
-  await runExpo(['export', '--no-bytecode', '--source-maps'], { cwd: PROJECT_DIRECTORY });
+  await runExpo(['export', '--no-bytecode', '--no-minify', '--source-maps'], {
+    cwd: PROJECT_DIRECTORY,
+  });
   PLATFORMS.forEach(checkBundle);
 }
 
