@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { TOPIC_LABELS } from '@/constants/checker';
 import { GUIDE_GROUP_LABELS } from '@/constants/guides';
+import { MAX_ROUTINE_ITEM_LENGTH } from '@/constants/routines';
 
 const idSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
 const urlSchema = z.string().url();
@@ -112,6 +113,8 @@ const carerArticleSchema = z.strictObject({
   sourceIds: textListSchema,
 });
 
+const routineLabelsSchema = z.array(textSchema.max(MAX_ROUTINE_ITEM_LENGTH)).nonempty();
+
 const supportServiceSchema = z.strictObject({
   id: idSchema,
   name: textSchema,
@@ -164,10 +167,10 @@ export const CONTENT_SCHEMAS = {
     z.strictObject({ id: idSchema, guideId: idSchema, myth: textSchema, fact: textSchema }),
   ),
   'routineSuggestions.json': z.strictObject({
-    morning: textListSchema,
-    evening: textListSchema,
-    period_day: textListSchema,
-    weekly: textListSchema,
+    morning: routineLabelsSchema,
+    evening: routineLabelsSchema,
+    period_day: routineLabelsSchema,
+    weekly: routineLabelsSchema,
   }),
   'search/commonWords.json': textListSchema,
   'search/safetyRules.json': z.array(

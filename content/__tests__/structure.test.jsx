@@ -10,6 +10,7 @@ import {
   CARER_ARTICLE_GROUPS,
   STARTER_TOPIC_STYLES,
 } from '@/constants/carers';
+import { APPEARANCE_OPTIONS } from '@/constants/character';
 import { CONTENT_SCHEMAS } from '@/content/__tests__/contentSchemas';
 import AFFIRMATIONS from '@/content/affirmations.json';
 import CARER_ARTICLES from '@/content/carerArticles.json';
@@ -110,6 +111,16 @@ describe('counts', () => {
     ['studyTips', 20],
   ])('%s has at least %i items', (name, minimumCount) => {
     expect(COLLECTIONS[name].length).toBeGreaterThanOrEqual(minimumCount);
+  });
+
+  it.each([
+    ['skinTone', 8],
+    ['hairStyle', 10],
+    ['hairColour', 8],
+    ['outfit', 8],
+    ['accessory', 8],
+  ])('character attribute %s has at least %i options', (attribute, minimumCount) => {
+    expect(APPEARANCE_OPTIONS[attribute].length).toBeGreaterThanOrEqual(minimumCount);
   });
 
   it.each(getIds(GUIDES))('guide %s has at least 10 quiz questions', (guideId) => {

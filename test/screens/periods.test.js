@@ -139,6 +139,14 @@ describe('open period prompt', () => {
     expect(listMarkedDays('period')).toHaveLength(12);
   });
 
+  it('asks before Yes extends a period to day 15', async () => {
+    await renderTracker({ today: '2026-03-15', periods });
+
+    await pressButton('Yes');
+
+    expect(screen.getByText('That makes it 15 days long')).toBeOnTheScreen();
+  });
+
   it('hides after Yes', async () => {
     await renderTracker({ today: '2026-03-11', periods });
 

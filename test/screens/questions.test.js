@@ -30,6 +30,12 @@ describe('question list', () => {
     expect(screen.getByText('Wondering about something?')).toBeOnTheScreen();
   });
 
+  it('says who can see the saved questions', async () => {
+    await renderQuestionBox([buildQuestion({ text: 'Can I swim?' })]);
+
+    expect(screen.getByText(/Anyone who can open the app can see/)).toBeOnTheScreen();
+  });
+
   it('marks a question as asked', async () => {
     await renderQuestionBox([buildQuestion({ text: 'Can I swim?', asked: false })]);
 

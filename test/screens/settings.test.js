@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { TAB_ROLE } from '@/components/navigation/TabBar';
 import { pressButton, pressControl } from '@/test/actions';
@@ -112,6 +113,20 @@ describe('changing a setting', () => {
 
     expect(screen.getByText('Couldn’t save, try again')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Automatic' })).toBeChecked();
+  });
+});
+
+describe('system reduce motion setting', () => {
+  afterEach(() => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
+  });
+
+  it('turns off screen transitions while reduceMotion is false', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+
+    await renderApp({ url: '/settings', settings: { reduceMotion: false } });
+
+    expect(screen.UNSAFE_queryAllByProps({ stackAnimation: 'none' })).not.toHaveLength(0);
   });
 });
 

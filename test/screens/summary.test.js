@@ -53,6 +53,10 @@ describe('summary PDF', () => {
     );
   });
 
+  it('has the notice that the user logged the data', async () => {
+    expect((await shareSummary()).html).toMatch(/Logged by the person .* not medical advice/);
+  });
+
   it('omits notes by default', async () => {
     expect((await shareSummary()).html).not.toContain('Private note');
   });

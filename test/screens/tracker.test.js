@@ -12,6 +12,16 @@ const MARCH_PERIODS = [
   buildPeriod('2026-03-29', '2026-04-04'),
 ];
 
+describe('empty state', () => {
+  it('links to the first period guide', async () => {
+    await renderTracker();
+
+    await pressButton(/Your first period/);
+
+    expect(screen).toHavePathname('/guides/first-period');
+  });
+});
+
 describe('calendar', () => {
   it('marks predicted dates for the mean period length', async () => {
     await renderTracker({ today: '2026-04-10', periods: MARCH_PERIODS });
@@ -111,6 +121,14 @@ describe('cycle history', () => {
     await renderTracker({ today: '2026-05-22', periods });
 
     expect(screen.getAllByText('Missed logging one? Add it')).toHaveLength(expectedCount);
+  });
+
+  it('offers to add the end date of an earlier period', async () => {
+    await renderTracker({ periods: buildPeriods(['2026-03-01', '2026-03-29']) });
+
+    await pressButton('Add the end date');
+
+    expect(screen.getByLabelText('First day: Sunday 1 March')).toBeOnTheScreen();
   });
 
   it('lists every period under See all', async () => {
