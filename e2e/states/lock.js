@@ -9,6 +9,12 @@ async function openLockScreen(page) {
   await page.reload();
 }
 
+async function openBiometricsForm(page) {
+  await setPin(page, PIN);
+  await pressControl(page, 'switch', /Quick unlock/);
+  await pressButton(page, 'Turn on');
+}
+
 async function enterWrongPins(page, attemptCount) {
   for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex++) {
     await enterPin(page, WRONG_PIN);
@@ -28,12 +34,19 @@ export const STATES = [
       await enterPin(page, WRONG_PIN);
     },
   },
+  { name: 'lock-enable-biometrics', prepareState: openBiometricsForm },
+  {
+    name: 'lock-remove-pin-error',
+    async prepareState(page) {
+      await setPin(page, PIN);
+      await pressButton(page, 'Remove PIN');
+      await enterPin(page, WRONG_PIN);
+    },
+  },
   {
     name: 'lock-keypad',
     async prepareState(page) {
-      await setPin(page, PIN);
-      await pressControl(page, 'switch', /Quick unlock/);
-      await pressButton(page, 'Turn on');
+      await openBiometricsForm(page);
       page.once('dialog', (biometricPrompt) => biometricPrompt.accept());
       await enterPin(page, PIN);
       await page.getByText('Quick unlock is on').waitFor();
