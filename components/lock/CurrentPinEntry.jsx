@@ -10,7 +10,7 @@ const WRONG_PIN_MESSAGE = 'That PIN isn’t right. Try again.';
 const LAST_ATTEMPT_MESSAGE = 'That PIN isn’t right. One more try before a short wait.';
 const VERIFICATION_ERROR_MESSAGE = 'Couldn’t check your PIN. Try again.';
 
-function getErrorMessage(outcome, failureCount) {
+function getPinErrorMessage(outcome, failureCount) {
   if (outcome === 'error') {
     return VERIFICATION_ERROR_MESSAGE;
   }
@@ -43,7 +43,7 @@ export function CurrentPinEntry({ hint, onVerified, ...props }) {
     <PinEntry
       title={isLockedOut ? 'Too many tries' : 'Enter your PIN'}
       hint={isLockedOut ? `Try again in ${formatCount(lockoutSeconds, 'second')}` : hint}
-      errorMessage={isLockedOut ? null : getErrorMessage(outcome, failureCount)}
+      errorMessage={isLockedOut ? null : getPinErrorMessage(outcome, failureCount)}
       disabled={isLockedOut}
       onComplete={submitPin}
       {...props}

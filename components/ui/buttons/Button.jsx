@@ -21,7 +21,7 @@ const getButtonClassName = cva('flex-row items-center justify-center gap-2 round
   },
 });
 
-const LABEL_COLORS = {
+const LABEL_COLORS_BY_VARIANT = {
   primary: 'primary-foreground',
   secondary: 'primary',
   inset: 'primary',
@@ -40,7 +40,7 @@ export function Button({
   ...props
 }) {
   const colors = useThemeColors();
-  const labelColor = LABEL_COLORS[variant];
+  const labelColor = LABEL_COLORS_BY_VARIANT[variant];
 
   return (
     <Touchable
