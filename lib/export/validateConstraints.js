@@ -27,13 +27,13 @@ function validateUniqueKey(recordsByTable, tableName, columnNames) {
   const seenKeys = new Set();
   recordsByTable[tableName].forEach((record, recordIndex) => {
     const values = columnNames.map((columnName) => record[columnName]);
-    const serializedKey = JSON.stringify(values);
+    const uniqueKey = values.length === 1 ? values[0] : JSON.stringify(values);
     // As in SQL, null does not equal null.
-    if (seenKeys.has(serializedKey) && !values.includes(null)) {
+    if (seenKeys.has(uniqueKey) && !values.includes(null)) {
       const key = columnNames.at(-1);
       throw new InvalidExportError('duplicateRecord', { tableName, recordIndex, key });
     }
-    seenKeys.add(serializedKey);
+    seenKeys.add(uniqueKey);
   });
 }
 
