@@ -13,7 +13,8 @@ export function isValidCycleLength(dayCount) {
   return dayCount >= MIN_CYCLE_DAYS && dayCount <= MAX_CYCLE_DAYS;
 }
 
-function listRecentValidCycleLengths(sortedPeriods) {
+/** Returns the lengths of at most SAMPLE_SIZE valid cycles, the latest first. */
+export function listRecentValidCycleLengths(sortedPeriods) {
   const lengths = [];
   for (let index = sortedPeriods.length - 1; index > 0 && lengths.length < SAMPLE_SIZE; index--) {
     const dayCount = countDaysBetween(

@@ -7,7 +7,7 @@ import { PeriodActions } from '@/components/tracker/PeriodActions';
 import { TrackerCalendar } from '@/components/tracker/TrackerCalendar';
 import { QueryBoundary } from '@/components/ui/feedback/QueryBoundary';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
-import { useDayLogs } from '@/hooks/tracker/useDayLogs';
+import { useDayLogDates } from '@/hooks/tracker/useDayLogs';
 import { usePeriods } from '@/hooks/tracker/usePeriods';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { getMonth, getMonthRange } from '@/lib/dates';
@@ -18,7 +18,7 @@ export default function TrackerRoute() {
   const [selectedMonth, setSelectedMonth] = useState(null);
   const month = selectedMonth ?? getMonth(today);
   const periodsQuery = usePeriods();
-  const dayLogsQuery = useDayLogs(getMonthRange(month));
+  const dayLogDatesQuery = useDayLogDates(getMonthRange(month));
 
   function selectMonth(nextMonth) {
     setSelectedMonth(nextMonth === getMonth(today) ? null : nextMonth);
@@ -26,14 +26,14 @@ export default function TrackerRoute() {
 
   return (
     <TabScreen title="Tracker">
-      <QueryBoundary queries={[periodsQuery, dayLogsQuery]}>
-        {(periods, dayLogs) => (
+      <QueryBoundary queries={[periodsQuery, dayLogDatesQuery]}>
+        {(periods, dayLogDates) => (
           <ScrollBody>
             <TrackerCalendar
               month={month}
               onMonthChange={selectMonth}
               periods={periods}
-              dayLogs={dayLogs}
+              dayLogDates={dayLogDates}
               today={today}
             />
             <PeriodActions periods={periods} today={today} />

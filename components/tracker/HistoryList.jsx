@@ -11,7 +11,7 @@ import { ListBody } from '@/components/ui/layout/ListBody';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { MenuRow } from '@/components/ui/rows/MenuRow';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { buildCycleHistory } from '@/lib/tracker/history';
+import { buildHistoryEntry } from '@/lib/tracker/history';
 
 export function HistoryList({ periods }) {
   const today = useCurrentDate();
@@ -33,10 +33,10 @@ export function HistoryList({ periods }) {
     <>
       <ListBody
         hasFloatingButton
-        data={buildCycleHistory(periods, today)}
+        data={[...periods].reverse()}
         renderItem={({ item }) => (
           <Card className="p-0">
-            <HistoryRow entry={item} today={today} />
+            <HistoryRow entry={buildHistoryEntry(item, periods, today)} today={today} />
           </Card>
         )}
         ListHeaderComponent={

@@ -18,7 +18,7 @@ import { getDayNumber } from '@/lib/tracker/periods';
 
 const FULL_WIDTH_DAYS = 42;
 
-/** Takes an `entry` of `buildCycleHistory`. */
+/** `entry` is the result of `buildHistoryEntry`. */
 export function HistoryRow({ entry, today }) {
   const { period, isOpen, periodDayCount, cycleLengthDays } = entry;
   const confirmAndDelete = useDeleteAction(usePeriodDeletion(period.id));

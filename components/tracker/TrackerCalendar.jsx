@@ -11,8 +11,7 @@ import { FUTURE_DATE_MESSAGE } from '@/constants/tracker';
 import { getMonth } from '@/lib/dates';
 import { buildMonthMarkings } from '@/lib/tracker/markings';
 
-export function TrackerCalendar({ month, onMonthChange, periods, dayLogs, today }) {
-  const dayLogDates = dayLogs.map((dayLog) => dayLog.date);
+export function TrackerCalendar({ month, onMonthChange, periods, dayLogDates, today }) {
   const currentMonth = getMonth(today);
 
   function openDayLog(date) {

@@ -6,12 +6,18 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 const DAY_LOGS_KEY = ['dayLogs'];
 
-export function useDayLogs(range) {
+/** `options` are passed to `useQuery`. */
+export function useDayLogs(range, options) {
   return useDatabaseQuery(
     [...DAY_LOGS_KEY, 'inRange', range],
     (sql) => repository.listDayLogs(sql, range),
-    { placeholderData: keepPreviousData },
+    { placeholderData: keepPreviousData, ...options },
   );
+}
+
+/** Selects only the dates, so that an edit to a stored log does not render the caller again. */
+export function useDayLogDates(range) {
+  return useDayLogs(range, { select: (dayLogs) => dayLogs.map((dayLog) => dayLog.date) });
 }
 
 export function useDayLog(date) {

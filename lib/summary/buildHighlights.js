@@ -24,7 +24,7 @@ function buildLengthHighlight(label, dayCounts) {
 }
 
 /**
- * Returns `[{ label, value, detail }]` for `entries` of `buildCycleHistory`. Unlike the estimate, the
+ * Returns `[{ label, value, detail }]` for `entries` of `buildHistoryEntry`. Unlike the estimate, the
  * statistics include every cycle, because the outliers are what a clinician looks for.
  */
 export function buildHighlights(entries, today) {

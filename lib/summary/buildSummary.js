@@ -2,7 +2,7 @@ import { DISCOMFORT_LABELS, FLOW_LABELS } from '@/constants/dayLog';
 import { addDaysToDate } from '@/lib/dates';
 import { formatCount, formatDateWithYear } from '@/lib/format';
 import { buildHighlights } from '@/lib/summary/buildHighlights';
-import { buildCycleHistory } from '@/lib/tracker/history';
+import { buildHistoryEntry } from '@/lib/tracker/history';
 import { formatPeriodLength } from '@/lib/tracker/labels';
 import { getDayNumber, getPeriodDateRange } from '@/lib/tracker/periods';
 
@@ -71,9 +71,10 @@ function buildNotes(dayLogs) {
  */
 export function buildSummary({ periods, dayLogs, questions, options, today }) {
   const range = getSummaryRange(today);
-  const entries = buildCycleHistory(periods, today).filter(
-    ({ period }) => getPeriodDateRange(period, periods, today).endDate >= range.startDate,
-  );
+  const entries = periods
+    .filter((period) => getPeriodDateRange(period, periods, today).endDate >= range.startDate)
+    .map((period) => buildHistoryEntry(period, periods, today))
+    .reverse();
 
   return {
     dates: formatRangeWithYears(range),

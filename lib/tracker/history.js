@@ -1,4 +1,4 @@
-import { isValidCycleLength, SAMPLE_SIZE } from '@/lib/cycle';
+import { listRecentValidCycleLengths, SAMPLE_SIZE } from '@/lib/cycle';
 import { countDaysBetween, countDaysInRange } from '@/lib/dates';
 import { getMedian } from '@/lib/statistics';
 import { getOpenPeriod, getPeriodDateRange } from '@/lib/tracker/periods';
@@ -7,40 +7,45 @@ const MISSED_LOG_RATIO = 1.6;
 const MIN_BASELINE_CYCLE_COUNT = 2;
 const MAX_REGULAR_SPREAD_DAYS = 7;
 
-/** The element at index N is the length of the cycle that `periods[N]` starts. */
-function listCycleLengths(periods) {
-  return periods
-    .slice(1)
-    .map((period, index) => countDaysBetween(periods[index].startDate, period.startDate));
-}
-
 export function listRecentCycleLengths(periods, cycleCount) {
-  return listCycleLengths(periods.slice(-(cycleCount + 1)));
+  const recentPeriods = periods.slice(-(cycleCount + 1));
+  return recentPeriods
+    .slice(1)
+    .map((period, index) => countDaysBetween(recentPeriods[index].startDate, period.startDate));
 }
 
-function isMissedLogLikely(cycleLengths, index) {
-  const baselineLengths = cycleLengths
-    .slice(0, index)
-    .filter(isValidCycleLength)
-    .slice(-SAMPLE_SIZE);
+function isMissedLogLikely(cycleLengthDays, baselinePeriods) {
+  const baselineLengths = listRecentValidCycleLengths(baselinePeriods);
   return (
     baselineLengths.length >= MIN_BASELINE_CYCLE_COUNT &&
-    cycleLengths[index] / getMedian(baselineLengths) >= MISSED_LOG_RATIO
+    cycleLengthDays / getMedian(baselineLengths) >= MISSED_LOG_RATIO
   );
 }
 
-/** Returns one entry for each period, the latest first. The latest has a null `cycleLengthDays`. */
-export function buildCycleHistory(periods, today) {
-  const cycleLengths = listCycleLengths(periods);
-  const entries = periods.map((period, index) => ({
+/** `period` must be an element of `periods`. The latest one has a null `cycleLengthDays`. */
+export function buildHistoryEntry(period, periods, today) {
+  const nextIndex = periods.indexOf(period) + 1;
+  const nextPeriod = periods[nextIndex];
+  const cycleLengthDays = nextPeriod
+    ? countDaysBetween(period.startDate, nextPeriod.startDate)
+    : null;
+  return {
     id: period.id,
     period,
     isOpen: period === getOpenPeriod(periods),
     periodDayCount: countDaysInRange(getPeriodDateRange(period, periods, today)),
-    cycleLengthDays: cycleLengths[index] ?? null,
-    isMissedLogLikely: index < cycleLengths.length && isMissedLogLikely(cycleLengths, index),
-  }));
-  return entries.reverse();
+    cycleLengthDays,
+    isMissedLogLikely:
+      cycleLengthDays !== null && isMissedLogLikely(cycleLengthDays, periods.slice(0, nextIndex)),
+  };
+}
+
+/** Returns the entries of the latest `entryCount` periods, the latest first. */
+export function buildRecentHistory(periods, today, entryCount) {
+  return periods
+    .slice(-entryCount)
+    .map((period) => buildHistoryEntry(period, periods, today))
+    .reverse();
 }
 
 /** Returns `{ minDays, maxDays }` of the recent cycles, valid or not, or `null` if they are regular. */

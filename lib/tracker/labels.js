@@ -6,7 +6,7 @@ export function formatPeriodDates(period, today) {
     : `From ${formatShortDate(period.startDate, today)}`;
 }
 
-/** Takes an entry of `buildCycleHistory`. */
+/** Takes the result of `buildHistoryEntry`. */
 export function formatPeriodLength({ period, periodDayCount, isOpen }) {
   if (period.endDate) {
     return formatCount(periodDayCount, 'day');

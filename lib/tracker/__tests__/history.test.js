@@ -1,11 +1,12 @@
-import { buildCycleHistory, getIrregularCycleRange } from '@/lib/tracker/history';
+import { buildRecentHistory, getIrregularCycleRange } from '@/lib/tracker/history';
 import { buildPeriods } from '@/test/builders/tracker';
 
-describe('buildCycleHistory', () => {
+describe('buildRecentHistory', () => {
   it('lists cycle lengths with the latest period first', () => {
-    const history = buildCycleHistory(
+    const history = buildRecentHistory(
       buildPeriods(['2026-01-01', '2026-02-05', '2026-02-23']),
       '2026-03-01',
+      3,
     );
 
     expect(history.map((entry) => entry.cycleLengthDays)).toEqual([null, 18, 35]);
@@ -18,7 +19,7 @@ describe('buildCycleHistory', () => {
     [false, '28, 56', ['2026-01-29', '2026-02-26', '2026-04-23']],
     [false, '10, 28, 56', ['2026-01-19', '2026-01-29', '2026-02-26', '2026-04-23']],
   ])('sets isMissedLogLikely to %s on the last of the cycles %s', (expected, _, startDates) => {
-    const history = buildCycleHistory(buildPeriods(startDates), '2026-05-01');
+    const history = buildRecentHistory(buildPeriods(startDates), '2026-05-01', 2);
 
     expect(history[1].isMissedLogLikely).toBe(expected);
   });
