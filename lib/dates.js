@@ -5,20 +5,13 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-
 /** Returns the local date of `instant`, which is a Date or a timestamp in milliseconds. */
 export function getLocalDate(instant) {
   return formatISO(instant, { representation: 'date' });
-}
-
-export function isValidDate(value) {
-  return typeof value === 'string' && DATE_PATTERN.test(value) && isValid(parseISO(value));
 }
 
 export function addDaysToDate(date, dayCount) {

@@ -86,7 +86,7 @@ export const RECORD_SCHEMAS = {
   routineTicks: z.object({
     id: idSchema,
     itemId: idSchema,
-    periodKey: z.string().date().or(z.string().regex(ISO_WEEK_PATTERN)),
+    periodKey: dateSchema.or(z.string().regex(ISO_WEEK_PATTERN)),
   }),
   moodCheckIns: moodCheckInSchema.extend({
     id: idSchema,

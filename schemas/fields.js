@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
-import { isValidDate } from '@/lib/dates';
+const INVALID_DATE_MESSAGE = 'Choose a date.';
 
-export const dateSchema = z.custom(isValidDate, 'Choose a date.');
+export const dateSchema = z.string({ message: INVALID_DATE_MESSAGE }).date(INVALID_DATE_MESSAGE);
 
 // expo-sqlite on iOS truncates bound text at the first U+0000.
 function normalizeText(text) {

@@ -5,14 +5,14 @@ import { FormLoader } from '@/components/form/FormLoader';
 import { DayLogForm } from '@/components/tracker/DayLogForm';
 import { useDayLog } from '@/hooks/tracker/useDayLogs';
 import { usePeriods } from '@/hooks/tracker/usePeriods';
-import { isValidDate } from '@/lib/dates';
+import { dateSchema } from '@/schemas/fields';
 
 export default function DayLogFormRoute() {
   const { date = null } = useLocalSearchParams();
   const dayLogQuery = useDayLog(date);
   const periodsQuery = usePeriods();
 
-  if (!isValidDate(date)) {
+  if (!dateSchema.safeParse(date).success) {
     return <NotFoundScreen />;
   }
   return (

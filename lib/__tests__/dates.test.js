@@ -1,9 +1,4 @@
-import {
-  getLocalDate,
-  getMillisecondsUntilMidnight,
-  getMonthRange,
-  isValidDate,
-} from '@/lib/dates';
+import { getLocalDate, getMillisecondsUntilMidnight, getMonthRange } from '@/lib/dates';
 import { setTimeZone } from '@/test/timeZones';
 
 describe('getLocalDate', () => {
@@ -16,19 +11,6 @@ describe('getLocalDate', () => {
 
     expect(getLocalDate(new Date(timestamp))).toBe(expectedDate);
   });
-});
-
-describe('isValidDate', () => {
-  it('accepts a leap day', () => {
-    expect(isValidDate('2028-02-29')).toBe(true);
-  });
-
-  it.each(['2027-02-29', '2027-03', '20', '2027-03-01T00:00', null, 20270301])(
-    'rejects %p',
-    (value) => {
-      expect(isValidDate(value)).toBe(false);
-    },
-  );
 });
 
 describe('getMonthRange', () => {
