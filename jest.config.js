@@ -33,6 +33,7 @@ module.exports = {
   // The first render of a run also transforms every module of the app.
   testTimeout: 120_000,
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/setup/sequencer.js',
   projects: [
     {
       ...sharedConfig,
