@@ -7,8 +7,10 @@ import { OptionGrid } from '@/components/character/OptionGrid';
 import { ScreenToolbar } from '@/components/navigation/ScreenToolbar';
 import { announceMessage } from '@/components/ui/feedback/announcements';
 import { ChipBar } from '@/components/ui/inputs/ChipBar';
+import { ChipGroup } from '@/components/ui/inputs/ChipGroup';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { useAppearanceDraft } from '@/hooks/character/useAppearanceDraft';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { createRandomAppearance, describeAppearance, getAttributeLabels } from '@/lib/character';
 
 const MIN_HEIGHT_FOR_PINNED_PREVIEW = 640;
@@ -17,6 +19,8 @@ const MIN_HEIGHT_FOR_PINNED_PREVIEW = 640;
 export function CharacterBuilder() {
   const [appearance, updateAppearance] = useAppearanceDraft();
   const [attribute, setAttribute] = useState('skinTone');
+  // In a compact layout, a scrolling row can end at the screen edge and look complete.
+  const AttributeChips = useIsCompactLayout() ? ChipGroup : ChipBar;
   const isPreviewPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_PREVIEW;
 
   function selectOption(optionId) {
@@ -39,7 +43,7 @@ export function CharacterBuilder() {
         {!isPreviewPinned && preview}
         <NicknameField />
         <View className="py-1">
-          <ChipBar
+          <AttributeChips
             label="Part to change"
             labels={getAttributeLabels(appearance)}
             value={attribute}
