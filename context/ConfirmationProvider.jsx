@@ -16,7 +16,7 @@ export function ConfirmationProvider({ children }) {
   // A request that a newer one replaces must resolve, or its caller's action stays pending forever.
   useEffect(() => () => request?.resolve(false), [request]);
 
-  function resolveRequest(isConfirmed) {
+  function resolveConfirmation(isConfirmed) {
     setRequest(null);
     request.resolve(isConfirmed);
   }
@@ -28,17 +28,17 @@ export function ConfirmationProvider({ children }) {
         <Dialog
           title={request.title}
           description={request.description}
-          onClose={() => resolveRequest(false)}
+          onClose={() => resolveConfirmation(false)}
         >
           <Button
             label={request.confirmLabel}
             variant={request.isDestructive ? 'destructive' : 'primary'}
-            onPress={() => resolveRequest(true)}
+            onPress={() => resolveConfirmation(true)}
           />
           <Button
             label={request.cancelLabel ?? 'Cancel'}
             variant="secondary"
-            onPress={() => resolveRequest(false)}
+            onPress={() => resolveConfirmation(false)}
           />
         </Dialog>
       )}
