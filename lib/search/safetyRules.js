@@ -1,6 +1,7 @@
 import { getTerms } from '@/lib/search/analyzer';
 
 const CONDITION_SEPARATOR = ' + ';
+const EXCLUSION_PREFIX = '!';
 const CLASS_OR_PHRASE_PATTERN = /<(\w+)>|\w+(?: \w+)*/g;
 // V8 compiles a regular expression once for one-byte strings and again for two-byte strings. This
 // separator makes every input two-byte, so that no later keystroke recompiles all the patterns.
@@ -31,10 +32,14 @@ export function compileSafetyRules(rules, wordClasses, tokenizeText) {
     return `(${source})`;
   }
 
+  function compileCondition(condition) {
+    const isExclusion = condition.startsWith(EXCLUSION_PREFIX);
+    const alternatives = isExclusion ? condition.slice(EXCLUSION_PREFIX.length) : condition;
+    return { isExclusion, expression: new RegExp(` ${compileSource(alternatives)} `) };
+  }
+
   function compilePattern(pattern) {
-    return pattern
-      .split(CONDITION_SEPARATOR)
-      .map((condition) => new RegExp(` ${compileSource(condition)} `));
+    return pattern.split(CONDITION_SEPARATOR).map(compileCondition);
   }
 
   for (const [className, alternatives] of Object.entries(wordClasses)) {
@@ -55,6 +60,7 @@ export function compileSafetyRules(rules, wordClasses, tokenizeText) {
 export function matchSafetyRules(compiledRules, tier, tokens) {
   // The second line omits stop words, so that "not safe" matches "I don’t feel safe".
   const text = ` ${joinTokens(tokens)} ${LINE_SEPARATOR} ${getTerms(tokens).join(' ')} `;
-  const isMatch = (conditions) => conditions.every((condition) => condition.test(text));
+  const isMatch = (conditions) =>
+    conditions.every(({ isExclusion, expression }) => expression.test(text) !== isExclusion);
   return compiledRules.filter((rule) => rule[tier].some(isMatch)).map(({ checkerId }) => checkerId);
 }

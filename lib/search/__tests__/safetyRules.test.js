@@ -19,6 +19,14 @@ describe('a safety rule pattern', () => {
     expect(isPatternMatch('tampon + <illness>', 'a rash')).toBe(false);
   });
 
+  it('matches a query without its excluded word', () => {
+    expect(isPatternMatch('tight chest + !bra', 'a tight chest')).toBe(true);
+  });
+
+  it('does not match a query with its excluded word', () => {
+    expect(isPatternMatch('tight chest + !bra', 'my bra is tight on my chest')).toBe(false);
+  });
+
   it('requires the words of a phrase in order', () => {
     expect(isPatternMatch('hit me', 'let me hit')).toBe(false);
   });
