@@ -69,7 +69,7 @@ describe.each([
   it('ranks a weak match after the best text match', () => {
     const results = runSearch('scared of choking').slice(0, 2);
 
-    expect(getIds(results)).toEqual(['very-few-foods', 'swelling-or-trouble-breathing']);
+    expect(getIds(results)).toEqual(['very-few-foods', 'choking']);
   });
 
   it('applies a fallback rule to a query that no document covers', () => {
