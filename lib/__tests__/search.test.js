@@ -66,6 +66,17 @@ describe.each([
     expect(firstResult.id).toBe('heavy-bleeding-and-faint');
   });
 
+  it.each([
+    ['im throwing up blood', 'sudden-severe-tummy-pain'],
+    ['i threw up and there was blood', 'sudden-severe-tummy-pain'],
+    ['i feel sick and im bleeding', 'heavy-periods'],
+    ['my friend is choking and cant breathe', 'choking'],
+    ['he is choking me', 'in-danger-now'],
+    ['im choking and my tongue is swollen', 'swelling-or-trouble-breathing'],
+  ])('disambiguates "%s" as %s', (query, expectedId) => {
+    expect(runSearch(query)[0].id).toBe(expectedId);
+  });
+
   it('ranks a weak match after the best text match', () => {
     const results = runSearch('scared of choking').slice(0, 2);
 
