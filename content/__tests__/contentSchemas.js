@@ -25,6 +25,7 @@ const guideSchema = z.strictObject({
   title: textSchema,
   summary: textSchema,
   keywords: keywordsSchema,
+  pinnedQueries: keywordsSchema.optional(),
   sections: z
     .array(
       sectionSchema.extend({
@@ -48,6 +49,7 @@ const checkerFields = {
   answer: textSchema,
   selfCareTips: textListSchema,
   keywords: keywordsSchema,
+  pinnedQueries: keywordsSchema.optional(),
   showHelplines: z.literal(true).optional(),
 };
 

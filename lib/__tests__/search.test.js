@@ -35,6 +35,21 @@ describe.each([
     },
   );
 
+  it.each(Object.entries(SEARCH_QUERIES.queriesByFirstCheckerId))(
+    'ranks %s above every other answer for each of its short queries',
+    (checkerId, queries) => {
+      const missedQueries = queries.filter(
+        (query) => runSearch(query).find(({ type }) => type === 'checker')?.id !== checkerId,
+      );
+
+      expect(missedQueries).toEqual([]);
+    },
+  );
+
+  it('ignores a pinned query inside a longer query', () => {
+    expect(runSearch('i was made to do sex')[0].id).toBe('forced-into-sex');
+  });
+
   it('ranks no emergency first for an ordinary query', () => {
     const falsePositives = SEARCH_QUERIES.ordinaryQueries.filter((query) =>
       EMERGENCY_IDS.includes(runSearch(query)[0]?.id),
@@ -116,6 +131,16 @@ describe('searchContent', () => {
     ['glossary', 'cervix', 'cervix'],
   ])('finds content of type %s', (type, query, id) => {
     expect(searchContent(query)).toContainEqual(expect.objectContaining({ type, id }));
+  });
+
+  it.each([
+    ['am i normal', 'puberty-basics'],
+    ['why am i so moody', 'feelings'],
+    ['how to use a pad', 'period-products'],
+    ['can people tell', 'school'],
+    ['do boys get periods', 'first-period'],
+  ])('ranks the pinned guide first for "%s"', (query, expectedId) => {
+    expect(searchContent(query)[0]).toMatchObject({ type: 'guide', id: expectedId });
   });
 
   it('finds a guide by a word that is only in its body', () => {

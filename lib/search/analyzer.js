@@ -9,6 +9,8 @@ const ABBREVIATION_DOT_PATTERN = /\b([a-z])\.(?=[a-z]\b)/g;
 const REPEATED_LETTER_PATTERN = /([a-z])\1{2,}/g;
 // A number ends before its unit, as in "500mg", but "k1ll" is one word.
 const WORD_PATTERN = /\d+|[a-z][a-z\d]*/g;
+// Other stop words can change the meaning of a short query, as in "how much blood" and "had sex".
+const FILLER_TERMS = new Set('a am an are feel i im is it my so the this what why'.split(' '));
 
 /** Splits `text` into lower-case words, so that "Can’t" equals "cant" and "helppp" equals "help". */
 export function splitWords(text) {
@@ -58,6 +60,12 @@ function findLongestSynonym(synonymTrie, stems, startIndex) {
 /** Returns the terms of `tokens`, without stop words. */
 export function getTerms(tokens) {
   return tokens.filter(({ isStopWord }) => !isStopWord).map(({ term }) => term);
+}
+
+/** Returns one key for all queries that differ only in word order and `FILLER_TERMS`. */
+export function getQueryKey(tokens) {
+  const keyTerms = tokens.map(({ term }) => term).filter((term) => !FILLER_TERMS.has(term));
+  return keyTerms.sort().join(' ');
 }
 
 /**

@@ -5,7 +5,7 @@ import SAFETY_RULES from '@/content/search/safetyRules.json';
 import STOP_WORDS from '@/content/search/stopWords.json';
 import SYNONYMS from '@/content/search/synonyms.json';
 import WORD_CLASSES from '@/content/search/wordClasses.json';
-import { createAnalyzer, getTerms, splitWords } from '@/lib/search/analyzer';
+import { createAnalyzer, getQueryKey, getTerms, splitWords } from '@/lib/search/analyzer';
 import { buildDictionary } from '@/lib/search/dictionary';
 import { compileSafetyRules } from '@/lib/search/safetyRules';
 
@@ -42,6 +42,7 @@ export function buildSearchIndex(sourceDocuments) {
   const documents = sourceDocuments.map((source) => ({
     ...source,
     phrases: source.keywords.map(extractTerms),
+    pinnedKeys: source.pinnedQueries.map((query) => getQueryKey(tokenizeText(query))),
   }));
 
   const miniSearch = new MiniSearch({

@@ -4,22 +4,27 @@ import { GUIDES } from '@/content/guides';
 import MYTHS from '@/content/myths.json';
 import { getSectionTexts } from '@/lib/learn/guideText';
 
-function createDocument(type, id, title, { keywords = [], body = '', nextStep = null }) {
-  return { type, id, title, keywords, body, nextStep };
+function createDocument(type, id, title, fields) {
+  const { keywords = [], pinnedQueries = [], body = '', nextStep = null } = fields;
+  return { type, id, title, keywords, pinnedQueries, body, nextStep };
 }
 
 function joinSectionText(sections) {
   return sections.flatMap((section) => [section.heading, ...getSectionTexts(section)]).join(' ');
 }
 
-/** Returns `[{ type, id, title, keywords, body, nextStep }]` for all searchable content. */
+/** Returns `[{ type, id, title, keywords, pinnedQueries, body, nextStep }]` for all content. */
 export function listDocuments() {
   return [
-    ...GUIDES.map(({ id, title, keywords, sections }) =>
-      createDocument('guide', id, title, { keywords, body: joinSectionText(sections) }),
+    ...GUIDES.map(({ id, title, keywords, pinnedQueries, sections }) =>
+      createDocument('guide', id, title, {
+        keywords,
+        pinnedQueries,
+        body: joinSectionText(sections),
+      }),
     ),
-    ...CHECKER_ITEMS.map(({ id, question, keywords, nextStep }) =>
-      createDocument('checker', id, question, { keywords, nextStep }),
+    ...CHECKER_ITEMS.map(({ id, question, keywords, pinnedQueries, nextStep }) =>
+      createDocument('checker', id, question, { keywords, pinnedQueries, nextStep }),
     ),
     ...MYTHS.map(({ id, myth }) => createDocument('myth', id, myth, {})),
     ...GLOSSARY.map(({ id, term, keywords, aliases = [] }) =>

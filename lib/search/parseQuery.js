@@ -1,4 +1,4 @@
-import { getTerms, splitWords } from '@/lib/search/analyzer';
+import { getQueryKey, getTerms, splitWords } from '@/lib/search/analyzer';
 import { findCompletions, isKnownWord, resolveWord } from '@/lib/search/dictionary';
 
 const MAX_COMPLETION_COUNT = 12;
@@ -6,8 +6,8 @@ const MAX_COMPLETION_COUNT = 12;
 const COMPLETION_CONTEXT_LENGTH = 4;
 
 /**
- * Returns the `tokens` and `terms` of the spelling-corrected `query`, and the `completionTerms` that
- * other endings of its last word would add.
+ * Returns the `tokens`, `terms` and `key` of the spelling-corrected `query`, and the
+ * `completionTerms` that other endings of its last word would add.
  */
 export function parseQuery({ dictionary, tokenizeText }, query) {
   const typedWords = splitWords(query);
@@ -25,6 +25,7 @@ export function parseQuery({ dictionary, tokenizeText }, query) {
   return {
     tokens,
     terms,
+    key: getQueryKey(tokens),
     completionTerms: new Set(completionTerms),
     isLastWordPartial: !isKnownWord(dictionary, lastWord),
   };

@@ -57,6 +57,10 @@ function searchBodies({ documents, miniSearch }, query) {
     .map((hit) => documents[hit.id]);
 }
 
+function listPinnedDocuments({ documents }, query) {
+  return documents.filter(({ pinnedKeys }) => pinnedKeys.includes(query.key));
+}
+
 function searchSafetyRules({ documents, compiledRules }, query, tier) {
   return matchSafetyRules(compiledRules, tier, query.tokens).map((checkerId) =>
     documents.find(({ type, id }) => type === 'checker' && id === checkerId),
@@ -72,6 +76,7 @@ export function rankDocuments(searchIndex, query, types) {
   const matches = searchTitlesAndKeywords(searchIndex, query);
   const isQueryCovered = matches.some(({ hasKeyword, coversQuery }) => hasKeyword && coversQuery);
   const textMatches = [
+    ...listPinnedDocuments(searchIndex, query),
     ...matches.map(({ document }) => document),
     ...searchBodies(searchIndex, query),
   ].filter(hasRequestedType);

@@ -1,4 +1,4 @@
-import { createAnalyzer, getTerms, splitWords } from '@/lib/search/analyzer';
+import { createAnalyzer, getQueryKey, getTerms, splitWords } from '@/lib/search/analyzer';
 
 const tokenizeText = createAnalyzer();
 
@@ -48,5 +48,23 @@ describe('splitWords', () => {
     ['I’ll', ['i']],
   ])('normalises "%s" to %j', (text, expectedWords) => {
     expect(splitWords(text)).toEqual(expectedWords);
+  });
+});
+
+describe('getQueryKey', () => {
+  function getTextKey(text) {
+    return getQueryKey(tokenizeText(text));
+  }
+
+  it('ignores filler words', () => {
+    expect(getTextKey('why am I feeling so tired')).toBe(getTextKey('tired'));
+  });
+
+  it('ignores word order', () => {
+    expect(getTextKey('nipples puffy')).toBe(getTextKey('puffy nipples'));
+  });
+
+  it('keeps other stop words', () => {
+    expect(getTextKey('how much blood')).not.toBe(getTextKey('blood'));
   });
 });
