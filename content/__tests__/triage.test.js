@@ -31,6 +31,11 @@ describe('checker escalations', () => {
     ['dizzy-on-standing', /emergency.*could be pregnant/],
     ['fainted-and-recovered', /emergency.*could be pregnant/],
     ['one-early-period', /emergency.*feel faint/],
+    ['mild-nausea', /emergency.*tampon or cup/],
+    ['mild-tummy-ache', /emergency.*keeps getting worse/],
+    ['cold-or-sore-throat', /emergency.*stiff neck/],
+    ['vomiting-or-diarrhoea', /emergency.*very thirsty/],
+    ['trouble-swallowing-tablets', /emergency.*stuck in your throat/],
     ['small-rash-from-product', /emergency.*tampon or cup/],
   ])('%s names the sign that makes it an emergency', (checkerId, expectedPattern) => {
     expect(findCheckerItem(checkerId).escalation).toMatch(expectedPattern);
