@@ -22,8 +22,6 @@ function findChromium() {
 module.exports = defineConfig({
   fullyParallel: true,
   workers: 2,
-  // A test that passes only on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',

@@ -1,5 +1,3 @@
-import axe from 'axe-core';
-
 import { expect, test } from '@/e2e/fixtures';
 import { openScreenState, SCREEN_STATES, setColorScheme } from '@/e2e/screenStates';
 
@@ -17,27 +15,28 @@ async function findAxeViolations(page, runOnly) {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
+// One evaluation selects and measures, because a list can unmount a row between two.
 async function findUndersizedTargets(page) {
-  const targets = await page
-    .locator(CONTROL_SELECTOR)
-    .filter({ visible: true })
-    .evaluateAll((elements) =>
-      elements
-        .filter((element) => !element.closest('[aria-hidden=true]'))
+  const targets = await page.evaluate(
+    (selector) =>
+      [...document.querySelectorAll(selector)]
+        .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
         .map((element) => ({
           name: element.ariaLabel ?? element.textContent,
           width: element.offsetWidth,
           height: element.offsetHeight,
         })),
-    );
+    CONTROL_SELECTOR,
+  );
   return targets.filter(({ width, height }) => Math.min(width, height) < MIN_TARGET_SIZE);
 }
 
 // One test covers every check of a state, because loading the state is most of its cost.
 for (const state of SCREEN_STATES) {
-  test(`${state.name} is accessible in both themes`, async ({ page }) => {
+  const tag = state.isVariant ? '@variant' : [];
+  test(`${state.name} is accessible in both themes`, { tag }, async ({ page }) => {
     await openScreenState(page, state);
-    await page.addScriptTag({ content: axe.source });
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
 
     expect.soft(await findUndersizedTargets(page)).toEqual([]);
     expect.soft(await findAxeViolations(page, WCAG_TAGS)).toEqual([]);

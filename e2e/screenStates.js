@@ -9,7 +9,8 @@ const ANIMATION_DURATION_MS = 350;
 
 /**
  * Every screen and state of the app, for the screenshots and the accessibility checks. A state is
- * the options of `openApp`, a `name` and an optional `prepareState(page)`.
+ * the options of `openApp`, a `name` and an optional `prepareState(page)`. `isVariant` marks a
+ * further state of a screen or overlay, which `npm run test:e2e` skips.
  */
 export const SCREEN_STATES = fs
   .readdirSync(STATES_DIRECTORY)

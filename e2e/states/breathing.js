@@ -16,6 +16,7 @@ export const STATES = [
   {
     ...BREATHING_OPTIONS,
     name: 'breathing-reduced-motion',
+    isVariant: true,
     async prepareState(page) {
       await page.emulateMedia({ reducedMotion: 'reduce' });
       await runSession(page, 9);
@@ -24,6 +25,7 @@ export const STATES = [
   {
     ...BREATHING_OPTIONS,
     name: 'breathing-paused',
+    isVariant: true,
     async prepareState(page) {
       await pressButton(page, 'Start');
       await pressButton(page, 'Pause');
@@ -32,6 +34,7 @@ export const STATES = [
   {
     ...BREATHING_OPTIONS,
     name: 'breathing-finished',
+    isVariant: true,
     prepareState: (page) => runSession(page, 70),
   },
 ];

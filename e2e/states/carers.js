@@ -7,6 +7,7 @@ export const STATES = [
   { name: 'carers-support', path: '/carers/support' },
   {
     name: 'carers-offline-dialog',
+    isVariant: true,
     path: '/carers/support',
     async prepareState(page) {
       await page.context().setOffline(true);

@@ -8,6 +8,7 @@ export const STATES = [
   },
   {
     name: 'character-scarf-colour',
+    isVariant: true,
     path: '/character',
     async prepareState(page) {
       await pressControl(page, 'radio', 'Hair');
@@ -17,6 +18,7 @@ export const STATES = [
   },
   {
     name: 'character-nickname-error',
+    isVariant: true,
     path: '/character',
     async prepareState(page) {
       await enterText(page, 'Nickname', 'Captain Marshmallow the Third');

@@ -4,6 +4,7 @@ export const STATES = [
   { name: 'checker-list', path: '/checker' },
   {
     name: 'checker-search',
+    isVariant: true,
     path: '/checker',
     prepareState: (page) => enterText(page, 'Search questions', 'tampon in and i feel sick'),
   },
@@ -21,6 +22,7 @@ export const STATES = [
   { name: 'checker-answer-emergency', path: '/checker/suicidal-now' },
   {
     name: 'checker-answer-saved',
+    isVariant: true,
     path: '/checker/breast-bud',
     async prepareState(page) {
       await pressButton(page, 'Save question');

@@ -17,6 +17,7 @@ export const STATES = [
   },
   {
     name: 'data-restore-dialog',
+    isVariant: true,
     path: '/restore',
     async prepareState(page) {
       await chooseRestoreFile(page, buildExportFile());
@@ -25,6 +26,7 @@ export const STATES = [
   },
   {
     name: 'data-restore-error',
+    isVariant: true,
     path: '/restore',
     async prepareState(page) {
       const dayLogs = [buildRecord('dayLogs', { date: '2026-02-30' })];

@@ -12,13 +12,19 @@ async function addLowCheckIns(page) {
 }
 
 export const STATES = [
-  { name: 'feelings-empty', path: '/feelings', sample: 'empty' },
+  { name: 'feelings-empty', isVariant: true, path: '/feelings', sample: 'empty' },
   {
     name: 'feelings-overview',
     path: '/feelings',
     prepareState: (page) => pressControl(page, 'checkbox', 'Favourite'),
   },
-  { name: 'feelings-advisory', path: '/feelings', sample: 'empty', prepareState: addLowCheckIns },
+  {
+    name: 'feelings-advisory',
+    isVariant: true,
+    path: '/feelings',
+    sample: 'empty',
+    prepareState: addLowCheckIns,
+  },
   {
     name: 'feelings-form-lowest-mood',
     path: '/forms/check-in?mood=1',
@@ -26,6 +32,7 @@ export const STATES = [
   },
   {
     name: 'feelings-form-error',
+    isVariant: true,
     path: '/forms/check-in?mood=4',
     async prepareState(page) {
       await enterText(page, 'Note (optional)', 'So much happened today. '.repeat(13));
@@ -33,7 +40,12 @@ export const STATES = [
     },
   },
   { name: 'feelings-history', path: '/feelings/history' },
-  { name: 'feelings-history-empty', path: '/feelings/history', sample: 'empty' },
+  { name: 'feelings-history-empty', isVariant: true, path: '/feelings/history', sample: 'empty' },
   { name: 'feelings-favourites', path: '/feelings/favourites' },
-  { name: 'feelings-favourites-empty', path: '/feelings/favourites', sample: 'empty' },
+  {
+    name: 'feelings-favourites-empty',
+    isVariant: true,
+    path: '/feelings/favourites',
+    sample: 'empty',
+  },
 ];

@@ -6,7 +6,7 @@ async function selectCountry(page, countryName) {
 }
 
 export const STATES = [
-  { name: 'help-overview', path: '/help' },
+  { name: 'help-overview', isVariant: true, path: '/help' },
   {
     name: 'help-country-sheet',
     path: '/help',
@@ -14,11 +14,13 @@ export const STATES = [
   },
   {
     name: 'help-south-africa',
+    isVariant: true,
     path: '/help',
     prepareState: (page) => selectCountry(page, 'South Africa'),
   },
   {
     name: 'help-unlisted-country',
+    isVariant: true,
     path: '/help',
     prepareState: (page) => selectCountry(page, 'Somewhere else'),
   },
@@ -33,6 +35,7 @@ export const STATES = [
   },
   {
     name: 'help-teacher-card',
+    isVariant: true,
     path: '/help',
     async prepareState(page) {
       await pressButton(page, 'Help at school');

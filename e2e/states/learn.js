@@ -9,11 +9,13 @@ export const STATES = [
   { name: 'learn-guide', path: '/guides/first-period' },
   {
     name: 'learn-guide-warning-signs',
+    isVariant: true,
     path: '/guides/period-products',
     prepareState: (page) => scrollToHeading(page, 'Time to talk to someone'),
   },
   {
     name: 'learn-guide-footer',
+    isVariant: true,
     path: '/guides/menstrual-cycle',
     prepareState: (page) => scrollToHeading(page, 'You’ve reached the end'),
   },
@@ -24,12 +26,14 @@ export const STATES = [
   },
   {
     name: 'learn-guide-text-size',
+    isVariant: true,
     path: '/guides/growth',
     prepareState: (page) => pressButton(page, 'Change text size'),
   },
   { name: 'learn-glossary', path: '/glossary?termId=womb' },
   {
     name: 'learn-glossary-search',
+    isVariant: true,
     path: '/glossary',
     prepareState: (page) => enterText(page, 'Search for a word', 'zits'),
   },

@@ -23,8 +23,12 @@ async function enterWrongPins(page, attemptCount) {
 
 export const STATES = [
   { name: 'lock-settings-off' },
-  { name: 'lock-settings-on', prepareState: (page) => setPin(page, PIN) },
-  { name: 'lock-reinstall-warning', prepareState: (page) => pressButton(page, 'Set a PIN') },
+  { name: 'lock-settings-on', isVariant: true, prepareState: (page) => setPin(page, PIN) },
+  {
+    name: 'lock-reinstall-warning',
+    isVariant: true,
+    prepareState: (page) => pressButton(page, 'Set a PIN'),
+  },
   {
     name: 'lock-pin-mismatch',
     async prepareState(page) {
@@ -45,6 +49,7 @@ export const STATES = [
   },
   {
     name: 'lock-keypad',
+    isVariant: true,
     async prepareState(page) {
       await openBiometricsForm(page);
       page.once('dialog', (biometricPrompt) => biometricPrompt.accept());
@@ -63,6 +68,7 @@ export const STATES = [
   },
   {
     name: 'lock-forgot-pin',
+    isVariant: true,
     async prepareState(page) {
       await openLockScreen(page);
       await pressButton(page, 'Forgot PIN?');
@@ -70,6 +76,7 @@ export const STATES = [
   },
   {
     name: 'lock-missing-credential',
+    isVariant: true,
     async prepareState(page) {
       await setPin(page, PIN);
       await page.evaluate(() => localStorage.clear());
@@ -78,6 +85,7 @@ export const STATES = [
   },
   {
     name: 'lock-read-error',
+    isVariant: true,
     async prepareState(page) {
       await setPin(page, PIN);
       await page.evaluate(() => localStorage.setItem('pinCredential', 'invalid JSON'));

@@ -4,11 +4,13 @@ export const STATES = [
   { name: 'onboarding-welcome', sample: 'onboarding' },
   {
     name: 'onboarding-privacy',
+    isVariant: true,
     sample: 'onboarding',
     prepareState: (page) => pressButton(page, 'Next'),
   },
   {
     name: 'onboarding-pace',
+    isVariant: true,
     sample: 'onboarding',
     async prepareState(page) {
       await pressButton(page, 'Next');

@@ -1,7 +1,7 @@
 import { enterText, pressButton, selectMenuItem } from '@/e2e/actions';
 
 export const STATES = [
-  { name: 'questions-empty', path: '/questions', sample: 'empty' },
+  { name: 'questions-empty', isVariant: true, path: '/questions', sample: 'empty' },
   { name: 'questions-list', path: '/questions' },
   {
     name: 'questions-menu',
@@ -21,6 +21,7 @@ export const STATES = [
   },
   {
     name: 'questions-saved-toast',
+    isVariant: true,
     path: '/questions',
     async prepareState(page) {
       await pressButton(page, 'Add a question');

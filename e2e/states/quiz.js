@@ -20,9 +20,10 @@ async function finishQuiz(page, score) {
 
 export const STATES = [
   { name: 'quiz-menu', path: '/quiz' },
-  { name: 'quiz-question', path: GUIDE_QUIZ_PATH },
+  { name: 'quiz-question', isVariant: true, path: GUIDE_QUIZ_PATH },
   {
     name: 'quiz-correct',
+    isVariant: true,
     path: GUIDE_QUIZ_PATH,
     prepareState: (page) => answerQuestion(page, { isCorrect: true }),
   },
@@ -33,6 +34,7 @@ export const STATES = [
   },
   {
     name: 'quiz-leave-dialog',
+    isVariant: true,
     path: GUIDE_QUIZ_PATH,
     async prepareState(page) {
       await answerQuestion(page, { isCorrect: true });

@@ -10,11 +10,13 @@ export const STATES = [
   { name: 'study-timer-idle', path: '/study' },
   {
     name: 'study-timer-running',
+    isVariant: true,
     path: '/study',
     prepareState: (page) => runTimer(page, 'Start focus', '08:00'),
   },
   {
     name: 'study-timer-paused-break',
+    isVariant: true,
     path: '/study',
     async prepareState(page) {
       await pressControl(page, 'radio', 'Break, 5 minutes');
@@ -24,10 +26,11 @@ export const STATES = [
   },
   {
     name: 'study-timer-finished',
+    isVariant: true,
     path: '/study',
     prepareState: (page) => runTimer(page, 'Start focus', '25:00'),
   },
-  { name: 'study-planner-empty', path: '/study/planner', sample: 'empty' },
+  { name: 'study-planner-empty', isVariant: true, path: '/study/planner', sample: 'empty' },
   { name: 'study-planner-list', path: '/study/planner' },
   {
     name: 'study-task-form-error',

@@ -5,11 +5,12 @@ function openOptions(page) {
 }
 
 export const STATES = [
-  { name: 'summary-empty', sample: 'empty' },
+  { name: 'summary-empty', isVariant: true, sample: 'empty' },
   { name: 'summary-full' },
-  { name: 'summary-options', prepareState: openOptions },
+  { name: 'summary-options', isVariant: true, prepareState: openOptions },
   {
     name: 'summary-notes',
+    isVariant: true,
     async prepareState(page) {
       await openOptions(page);
       await pressControl(page, 'switch', /^My notes/);

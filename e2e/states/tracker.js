@@ -12,6 +12,7 @@ export const STATES = [
   { name: 'tracker-full', path: '/tracker' },
   {
     name: 'tracker-explanation',
+    isVariant: true,
     path: '/tracker',
     prepareState: (page) => pressButton(page, 'How the estimate works'),
   },
@@ -23,6 +24,7 @@ export const STATES = [
   },
   {
     name: 'tracker-open-period-prompt',
+    isVariant: true,
     path: '/tracker',
     sample: 'empty',
     async prepareState(page) {
@@ -42,6 +44,7 @@ export const STATES = [
   },
   {
     name: 'tracker-late',
+    isVariant: true,
     path: '/tracker',
     async prepareState(page) {
       await page.clock.setSystemTime('2027-04-06T09:00:00Z');
@@ -53,10 +56,11 @@ export const STATES = [
   { name: 'tracker-period-form', path: '/forms/period?startDate=2027-03-18' },
   {
     name: 'tracker-overlap-dialog',
+    isVariant: true,
     path: '/tracker',
     prepareState: (page) => submitStartDate(page, 'Wednesday 3 March'),
   },
   { name: 'tracker-day-log', path: '/forms/day-log?date=2027-03-02' },
   { name: 'tracker-history', path: '/history' },
-  { name: 'tracker-history-empty', path: '/history', sample: 'empty' },
+  { name: 'tracker-history-empty', isVariant: true, path: '/history', sample: 'empty' },
 ];
