@@ -1,3 +1,3 @@
-const { runExpo } = require('../scripts/spawnExpo');
+const { runExpoExport } = require('../scripts/spawnExpo');
 
-runExpo(['export', '--platform', 'web'], { cwd: __dirname });
+runExpoExport(['--platform', 'web'], { cwd: __dirname });

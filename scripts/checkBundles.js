@@ -4,7 +4,7 @@ const assert = require('node:assert');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { runExpo } = require('./spawnExpo');
+const { runExpoExport } = require('./spawnExpo');
 
 const PROJECT_DIRECTORY = path.dirname(__dirname);
 const PLATFORMS = ['ios', 'android'];
@@ -32,7 +32,7 @@ function checkBundle(platform) {
 }
 
 async function checkBundles() {
-  await runExpo(['export', '--no-bytecode', '--no-minify', '--source-maps'], {
+  await runExpoExport(['--no-bytecode', '--no-minify', '--source-maps'], {
     cwd: PROJECT_DIRECTORY,
   });
   PLATFORMS.forEach(checkBundle);

@@ -1,5 +1,6 @@
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
+const os = require('node:os');
 
 // The Expo CLI sends no telemetry, needs no internet and downloads no DevTools shell.
 const EXPO_ENVIRONMENT = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' };
@@ -19,4 +20,9 @@ async function runExpo(args, options) {
   }
 }
 
-module.exports = { spawnExpo, runExpo };
+// By default, Metro starts only one worker on two cores.
+function runExpoExport(args, options) {
+  return runExpo(['export', '--max-workers', String(os.availableParallelism()), ...args], options);
+}
+
+module.exports = { spawnExpo, runExpo, runExpoExport };
