@@ -1,5 +1,4 @@
-import Flag from 'lucide-react-native/icons/flag';
-
+import { EscalationCallout } from '@/components/checker/EscalationCallout';
 import { NextStepCard } from '@/components/checker/NextStepCard';
 import { SaveQuestionButton } from '@/components/checker/SaveQuestionButton';
 import { SelfCareCard } from '@/components/checker/SelfCareCard';
@@ -8,7 +7,6 @@ import { EmergencyBox } from '@/components/help/EmergencyBox';
 import { HelplineList } from '@/components/help/HelplineList';
 import { SuggestedPhrase } from '@/components/help/SuggestedPhrase';
 import { GuideRow } from '@/components/learn/GuideRow';
-import { Callout } from '@/components/ui/cards/Callout';
 import { Badge } from '@/components/ui/indicators/Badge';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
 import { Footnote } from '@/components/ui/text/Footnote';
@@ -38,11 +36,7 @@ export function CheckerAnswer({ item }) {
         {item.answer}
       </Text>
       <SelfCareCard nextStep={item.nextStep} tips={item.selfCareTips} />
-      {item.escalation && (
-        <Callout hue="amber" icon={Flag} title="What to watch for">
-          <Text>{item.escalation}</Text>
-        </Callout>
-      )}
+      {item.escalation && <EscalationCallout escalation={item.escalation} />}
       {item.suggestedPhrase && <SuggestedPhrase phrase={item.suggestedPhrase} />}
       {item.showHelplines && <HelplineList />}
       <SaveQuestionButton

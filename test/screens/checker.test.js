@@ -54,6 +54,14 @@ describe('checker answer', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('shows each sentence of an escalation as its own paragraph', async () => {
+    await renderAnswer('mild-nausea');
+
+    expect(
+      screen.getByText('See a nurse or doctor if it lasts longer or keeps coming back.'),
+    ).toBeOnTheScreen();
+  });
+
   it('puts the emergency box first in an emergency answer', async () => {
     await renderAnswer('ill-with-tampon-or-cup');
 
