@@ -28,6 +28,16 @@ describe('setting a PIN', () => {
     expect(screen.getByText('App lock is on')).toBeOnTheScreen();
   });
 
+  it('hides its toast when the next keypad opens', async () => {
+    await renderSetPinForm();
+    await enterNewPin('2580');
+    const toast = screen.getByText('PIN saved');
+
+    await pressButton('Remove PIN');
+
+    expect(toast).not.toBeOnTheScreen();
+  });
+
   it('starts again when the two PINs differ', async () => {
     await renderSetPinForm();
 
