@@ -13,7 +13,7 @@ export function Chip({ label, role, isSelected, ...props }) {
       role={role}
       aria-checked={isSelected}
       className={mergeClassNames(
-        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-4',
+        'max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-3.5',
         isSelected ? 'bg-primary' : 'bg-card',
       )}
       {...props}
