@@ -19,6 +19,12 @@ export const STATES = [
     prepareState: (page) => enterText(page, 'Search guides, questions and words', 'deodorant'),
   },
   { name: 'checker-answer', path: '/checker/cramps-miss-school' },
+  {
+    name: 'checker-answer-long-escalation',
+    isVariant: true,
+    path: '/checker/mild-nausea',
+    prepareState: (page) => getControl(page, 'button', 'Save question').scrollIntoViewIfNeeded(),
+  },
   { name: 'checker-answer-emergency', path: '/checker/suicidal-now' },
   {
     name: 'checker-answer-saved',
