@@ -33,11 +33,14 @@ module.exports = {
   // The first render of a run also transforms every module of the app.
   testTimeout: 300_000,
   maxWorkers: '100%',
+  // A worker's heap otherwise grows to 2 GB.
+  workerIdleMemoryLimit: '900MB',
   testSequencer: '<rootDir>/test/setup/sequencer.js',
   projects: [
     {
       ...sharedConfig,
       preset: 'jest-expo/ios',
+      setupFiles: ['<rootDir>/test/setup/svgMock.js'],
       testMatch: ['<rootDir>/**/*.test.js?(x)'],
       testPathIgnorePatterns: ['/node_modules/', '\\.android\\.test\\.'],
     },

@@ -16,7 +16,7 @@ import { SignpostScene } from '@/components/illustrations/scenes/SignpostScene';
 import { SunriseScene } from '@/components/illustrations/scenes/SunriseScene';
 import { TrophyScene } from '@/components/illustrations/scenes/TrophyScene';
 
-const SCENES = {
+export const SCENES = {
   calendar: { defaultHue: 'purple', SceneComponent: CalendarScene },
   checklist: { defaultHue: 'green', SceneComponent: ChecklistScene },
   sunrise: { defaultHue: 'amber', SceneComponent: SunriseScene },
