@@ -7,7 +7,7 @@ export const TOPIC_LABELS = {
   periods: 'Periods',
   'period-pain': 'Period pain',
   'period-products': 'Pads and tampons',
-  'food-and-sleep': 'Food and sleep',
+  'food-and-sleep': 'Food, sleep and illness',
   feelings: 'Feelings',
   safety: 'Staying safe',
 };

@@ -59,7 +59,7 @@ describe('guide content', () => {
   });
 
   it('omits the emergency box from a guide without emergency signs', async () => {
-    await renderGuide('growth');
+    await renderGuide('puberty-basics');
 
     expect(screen.queryByText('When it’s an emergency')).not.toBeOnTheScreen();
   });
