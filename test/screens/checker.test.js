@@ -58,7 +58,7 @@ describe('checker answer', () => {
     await renderAnswer('mild-nausea');
 
     expect(
-      screen.getByText('See a nurse or doctor if it lasts longer or keeps coming back.'),
+      screen.getByText('See a nurse or doctor if it lasts over two days or keeps coming back.'),
     ).toBeOnTheScreen();
   });
 
