@@ -2,6 +2,7 @@ import { Path } from 'react-native-svg';
 
 import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
+import { ShadowedPath } from '@/components/illustrations/character/ShadowedPath';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const EYE_CENTERS = [
@@ -42,7 +43,7 @@ export function Face({ palette }) {
   return (
     <>
       <Path d={FACE_PATHS.ears} fill={palette.shadeColor} />
-      <Path d={FACE_PATHS.head} fill={palette.color} />
+      <ShadowedPath d={FACE_PATHS.head} color={palette.color} />
       <Path d={FACE_PATHS.cheeks} fill="#F0605A" fillOpacity={0.22} />
       <Path d={FACE_PATHS.eyeWhites} fill={ACCENT_COLORS.cream} />
       <Path d={FACE_PATHS.irises} fill="#21161A" />

@@ -1,9 +1,9 @@
 import { Path } from 'react-native-svg';
 
 import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
-import { Fringe } from '@/components/illustrations/character/hair/Fringe';
 import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
+import { ShadowedPath } from '@/components/illustrations/character/ShadowedPath';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
@@ -46,7 +46,7 @@ export function BoxBraidsShoulders({ palette }) {
 export function BoxBraidsFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} color={palette.color} />
+      <ShadowedPath d={PATHS.fringe} color={palette.color} />
       <MirroredPair>
         <Stroke
           d={PATHS.crownBraids}

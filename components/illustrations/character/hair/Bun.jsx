@@ -1,8 +1,8 @@
 import { Path } from 'react-native-svg';
 
 import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
-import { Fringe } from '@/components/illustrations/character/hair/Fringe';
 import { buildEllipsesPath } from '@/components/illustrations/character/pathData';
+import { ShadowedPath } from '@/components/illustrations/character/ShadowedPath';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
@@ -26,7 +26,7 @@ export function BunBack({ palette }) {
 export function BunFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} color={palette.color} />
+      <ShadowedPath d={PATHS.fringe} color={palette.color} />
       <Stroke d={PATHS.highlight} color={palette.highlightColor} width={3} />
     </>
   );

@@ -1,11 +1,10 @@
 import { Path } from 'react-native-svg';
 
-import { Fringe } from '@/components/illustrations/character/hair/Fringe';
+import { ShadowedPath } from '@/components/illustrations/character/ShadowedPath';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
   back: 'M100 46a19 19 0 0 0-29 6 18 18 0 0 0-21 22 18 18 0 0 0-10 28 17 17 0 0 0-5 28 17 17 0 0 0 2 28 17 17 0 0 0 21 19 18 18 0 0 0 26 4h32a18 18 0 0 0 26-4 17 17 0 0 0 21-19 17 17 0 0 0 2-28 17 17 0 0 0-5-28 18 18 0 0 0-10-28 18 18 0 0 0-21-22 19 19 0 0 0-29-6z',
-  nape: 'M54 116q-2 44 28 64h36q30-20 28-64z',
   fringe:
     'M54 112C42 36 158 36 146 112q-7-4-7-14a14 14 0 0 1-15-13q-9-1-12-9a16 16 0 0 1-22 9 16 16 0 0 1-23 9q-2 13-13 18z',
   curls:
@@ -13,18 +12,13 @@ const PATHS = {
 };
 
 export function CurlyBack({ palette }) {
-  return (
-    <>
-      <Path d={PATHS.back} fill={palette.color} />
-      <Path d={PATHS.nape} fill={palette.shadeColor} />
-    </>
-  );
+  return <Path d={PATHS.back} fill={palette.color} />;
 }
 
 export function CurlyFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} color={palette.color} />
+      <ShadowedPath d={PATHS.fringe} color={palette.color} />
       <Stroke d={PATHS.curls} color={palette.highlightColor} width={2.2} />
     </>
   );

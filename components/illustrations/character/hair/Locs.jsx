@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
-import { Fringe } from '@/components/illustrations/character/hair/Fringe';
 import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
+import { ShadowedPath } from '@/components/illustrations/character/ShadowedPath';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
@@ -33,7 +33,7 @@ export function LocsShoulders({ palette }) {
 export function LocsFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} color={palette.color} />
+      <ShadowedPath d={PATHS.fringe} color={palette.color} />
       <Stroke d={PATHS.frontLocs} color={palette.color} width={10.5} />
       <Stroke d={PATHS.frontGrooves} color={palette.shadeColor} width={1.8} />
       <Stroke d={PATHS.frontTexture} color={palette.highlightColor} width={1.8} />

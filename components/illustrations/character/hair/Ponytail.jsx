@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
 import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
-import { Fringe } from '@/components/illustrations/character/hair/Fringe';
+import { ShadowedPath } from '@/components/illustrations/character/ShadowedPath';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
@@ -25,7 +25,7 @@ export function PonytailBack({ palette }) {
 export function PonytailFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} color={palette.color} />
+      <ShadowedPath d={PATHS.fringe} color={palette.color} />
       <Stroke d={PATHS.highlight} color={palette.highlightColor} width={3} />
     </>
   );

@@ -1,9 +1,9 @@
 import { Path } from 'react-native-svg';
 
 import { ACCENT_COLORS } from '@/components/illustrations/character/accentColors';
-import { Fringe } from '@/components/illustrations/character/hair/Fringe';
 import { MirroredPair } from '@/components/illustrations/character/MirroredPair';
 import { buildScallopedPath } from '@/components/illustrations/character/pathData';
+import { ShadowedPath } from '@/components/illustrations/character/ShadowedPath';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
@@ -23,7 +23,7 @@ export function PuffsBack({ palette }) {
 export function PuffsFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} color={palette.color} />
+      <ShadowedPath d={PATHS.fringe} color={palette.color} />
       <MirroredPair>
         <Stroke d={PATHS.hairTie} color={ACCENT_COLORS.coral} width={6} />
       </MirroredPair>

@@ -1,4 +1,4 @@
-import { Fringe } from '@/components/illustrations/character/hair/Fringe';
+import { ShadowedPath } from '@/components/illustrations/character/ShadowedPath';
 import { Stroke } from '@/components/illustrations/parts/Stroke';
 
 const PATHS = {
@@ -10,7 +10,7 @@ const PATHS = {
 export function ShortCropFront({ palette }) {
   return (
     <>
-      <Fringe d={PATHS.fringe} color={palette.color} />
+      <ShadowedPath d={PATHS.fringe} color={palette.color} />
       <Stroke d={PATHS.highlight} color={palette.highlightColor} width={2.8} />
     </>
   );
