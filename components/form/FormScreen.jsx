@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormBody } from '@/components/form/FormBody';
@@ -15,19 +16,16 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 const SAVE_ERROR_MESSAGE = 'Couldn’t save, try again. What you entered is still here.';
 
-/** Guards the route while `isDirty`. `finishForm` closes it without a confirmation. */
-function useFormExit(isDirty) {
-  const [isFinished, setIsFinished] = useState(false);
+/** Guards the route until `isFinished`, and then closes it without a confirmation. */
+function useFormExit({ isDirty, isSaving, isFinished }) {
+  useDiscardGuard(isDirty && !isFinished, { isSaving: isSaving && !isFinished });
 
   // The route closes in an effect, because the guard must first render as disabled.
-  useDiscardGuard(isDirty && !isFinished);
   useEffect(() => {
     if (isFinished) {
       goBack();
     }
   }, [isFinished]);
-
-  return { isFinished, finishForm: () => setIsFinished(true) };
 }
 
 /**
@@ -47,10 +45,13 @@ export function FormScreen({
   children,
 }) {
   const { isDirty, errors } = useFormState({ control: form.control });
-  const { isFinished, finishForm } = useFormExit(isDirty);
+  const [isFinished, setIsFinished] = useState(false);
+  const finishForm = () => setIsFinished(true);
 
   const [submitForm, isSaving] = useAsyncAction(
     form.handleSubmit(async (values) => {
+      // Text that is typed after this point would not be saved.
+      Keyboard.dismiss();
       if ((await onSubmit(values)) !== false) {
         showToast(successMessage);
         finishForm();
@@ -58,6 +59,7 @@ export function FormScreen({
     }),
     { onError: () => form.setError('root', { message: SAVE_ERROR_MESSAGE }) },
   );
+  useFormExit({ isDirty, isSaving, isFinished });
 
   return (
     <Screen

@@ -21,7 +21,9 @@ const DISCARD_DIALOG_OPTIONS = {
 function QuizSession({ guideId, onRestart }) {
   const { questions, answers, saveState, submitAnswer, retrySave } = useQuizSession(guideId);
   const [questionIndex, setQuestionIndex] = useState(0);
-  useDiscardGuard(answers.length > 0 && saveState.status !== 'saved', DISCARD_DIALOG_OPTIONS);
+  useDiscardGuard(answers.length > 0 && saveState.status !== 'saved', {
+    dialogOptions: DISCARD_DIALOG_OPTIONS,
+  });
 
   if (questionIndex === questions.length) {
     return (

@@ -22,8 +22,12 @@ export async function createFakeSqlite(fileBytes) {
   const { Database } = await initSqlJs();
   const engine = new Database(fileBytes);
   let failurePattern = null;
+  let commitDelayMs = 0;
 
   async function executeSql(statement, parameters) {
+    if (statement === 'COMMIT' && commitDelayMs > 0) {
+      await new Promise((resolve) => setTimeout(resolve, commitDelayMs));
+    }
     if (failurePattern?.test(statement)) {
       throw new SimulatedError(`Statement matches failurePattern ${failurePattern}`);
     }
@@ -40,6 +44,10 @@ export async function createFakeSqlite(fileBytes) {
     /** Makes every statement that matches `pattern` reject. `null` ends the failures. */
     failStatements(pattern) {
       failurePattern = pattern;
+    },
+    /** Keeps each transaction pending until the clock has advanced by `delayMs`. */
+    delayCommits(delayMs) {
+      commitDelayMs = delayMs;
     },
     /** Runs SQL outside the app. Booleans are 0 or 1, and arrays are JSON text. */
     selectRows: (statement, parameters) => selectRows(engine, statement, parameters),
