@@ -32,8 +32,10 @@ export function DayLogForm({ date, dayLog, periods }) {
       return false;
     }
     await saveDayLog(values);
-    // Not awaited: the form closes, and the offer appears over the calendar.
-    offerSuggestion(values);
+    if (values.flow !== dayLog?.flow) {
+      // Not awaited: the form closes, and the offer appears over the calendar.
+      offerSuggestion(values);
+    }
     return true;
   }
 

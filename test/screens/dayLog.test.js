@@ -188,6 +188,17 @@ describe('flow outside a period', () => {
     expect(getCalendarDay('10 March')).toHaveAccessibleName('Tuesday 10 March, has a log');
   });
 
+  it('makes no second offer when only the note changes', async () => {
+    await renderTracker({ dayLogs: [buildDayLog({ date: '2026-03-10', flow: 'medium' })] });
+    await pressCalendarDay('10 March');
+    await enterText('Note', 'Sore after PE');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Log saved')).toBeOnTheScreen();
+    expect(screen.queryByText('Did a period start?')).not.toBeOnTheScreen();
+  });
+
   it('extends an adjacent period on request', async () => {
     await renderTracker({ periods: [buildPeriod('2026-03-01', '2026-03-03')] });
     await saveFlow('5 March', 'Medium');
