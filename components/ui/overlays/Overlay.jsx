@@ -2,6 +2,7 @@ import { Portal } from '@rn-primitives/portal';
 import { useEffect, useId } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { hideToast } from '@/components/ui/feedback/toast';
 import { useIsHiddenByLock } from '@/context/HiddenByLockContext';
 import { registerOverlay } from '@/stores/overlayStore';
@@ -35,6 +36,7 @@ export function Overlay({ onBackdropPress, children }) {
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           {children}
         </KeyboardAvoidingView>
+        <DoubleTapGuard />
       </View>
     </Portal>
   );
