@@ -16,10 +16,17 @@ import { formatFullDate } from '@/lib/format';
 
 /**
  * Holds a date or `null`. While it is `null`, the field shows `emptyLabel` and the calendar opens at
- * `initialDate`, which defaults to today.
+ * `initialDate`, which defaults to today. A change also revalidates the field `dependentName`.
  */
-export function DateField({ name, label, emptyLabel, initialDate, isRequired = false }) {
-  const { field, fieldState } = useController({ name });
+export function DateField({
+  name,
+  label,
+  emptyLabel,
+  initialDate,
+  dependentName,
+  isRequired = false,
+}) {
+  const { field, fieldState } = useController({ name, rules: { deps: dependentName } });
   const today = useCurrentDate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const valueText = field.value ? formatFullDate(field.value, today) : emptyLabel;

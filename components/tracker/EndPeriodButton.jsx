@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/buttons/Button';
 import { ErrorMessage } from '@/components/ui/feedback/ErrorMessage';
 import { showToast } from '@/components/ui/feedback/toast';
 import { Text } from '@/components/ui/text/Text';
+import { usePeriodUndo } from '@/hooks/tracker/usePeriodUndo';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { getOpenPeriod, getPeriodDateRange } from '@/lib/tracker/periods';
@@ -14,6 +15,7 @@ import { createPeriodFormSchema } from '@/schemas/period';
 export function EndPeriodButton({ periods, today, ...buttonProps }) {
   const openPeriod = getOpenPeriod(periods);
   const submitPeriod = useSubmitPeriod(periods);
+  const createUndoAction = usePeriodUndo(periods);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
 
@@ -33,7 +35,7 @@ export function EndPeriodButton({ periods, today, ...buttonProps }) {
     }
     setIsSheetOpen(false);
     if (await submitPeriod({ id: openPeriod.id, ...data })) {
-      showToast('Period saved');
+      showToast('Period saved', createUndoAction(openPeriod.id));
     }
   });
 

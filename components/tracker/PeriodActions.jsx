@@ -5,26 +5,29 @@ import { View } from 'react-native';
 import { openPeriodForm } from '@/components/navigation/routeActions';
 import { EndPeriodButton } from '@/components/tracker/EndPeriodButton';
 import { Button } from '@/components/ui/buttons/Button';
+import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { showToast } from '@/components/ui/feedback/toast';
-import { useDeletePeriod } from '@/hooks/tracker/usePeriods';
+import { usePeriodUndo } from '@/hooks/tracker/usePeriodUndo';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { getOpenPeriod } from '@/lib/tracker/periods';
 
 export function PeriodActions({ periods, today }) {
   const submitPeriod = useSubmitPeriod(periods);
-  const [undoStart] = useAsyncAction(useDeletePeriod());
+  const createUndoAction = usePeriodUndo(periods);
+  const openPeriod = getOpenPeriod(periods);
 
   const [startPeriod] = useAsyncAction(async () => {
     const id = await submitPeriod({ startDate: today, endDate: null });
     if (id) {
-      showToast('Period started', { label: 'Undo', onPress: () => undoStart(id) });
+      const isMerged = periods.some((period) => period.id === id);
+      showToast(isMerged ? 'Periods joined' : 'Period started', createUndoAction(id));
     }
   });
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      {getOpenPeriod(periods) ? (
+      {openPeriod ? (
         <EndPeriodButton
           periods={periods}
           today={today}
@@ -46,6 +49,7 @@ export function PeriodActions({ periods, today }) {
         onPress={() => openPeriodForm({ startDate: today })}
         className="grow"
       />
+      {openPeriod && <DoubleTapGuard />}
     </View>
   );
 }

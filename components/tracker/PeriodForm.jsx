@@ -40,6 +40,7 @@ export function PeriodForm({ period, periods, initialDate }) {
         label="First day"
         emptyLabel="Choose a day"
         isRequired
+        dependentName="endDate"
         initialDate={initialDate}
       />
       <DateField

@@ -60,6 +60,12 @@ export const STATES = [
     path: '/tracker',
     prepareState: (page) => submitStartDate(page, 'Wednesday 3 March'),
   },
+  {
+    name: 'tracker-merge-dialog',
+    isVariant: true,
+    path: '/tracker',
+    prepareState: (page) => submitStartDate(page, 'Saturday 6 March'),
+  },
   { name: 'tracker-day-log', path: '/forms/day-log?date=2027-03-02' },
   { name: 'tracker-history', path: '/history' },
   { name: 'tracker-history-empty', isVariant: true, path: '/history', sample: 'empty' },

@@ -5,12 +5,16 @@ import { useSavePeriod } from '@/hooks/tracker/usePeriods';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { formatDateRange, formatShortDate } from '@/lib/format';
 import { findConflictingPeriod, getLongPeriodDayCount } from '@/lib/tracker/periods';
+import { suggestMergedPeriod } from '@/lib/tracker/suggestions';
+
+function describePeriod(period, today) {
+  return period.endDate
+    ? `your period of ${formatDateRange(period, today)}`
+    : `the period that started on ${formatShortDate(period.startDate, today)}`;
+}
 
 function describeConflict(period, conflictingPeriod, today) {
-  const conflictingName = conflictingPeriod.endDate
-    ? `your period of ${formatDateRange(conflictingPeriod, today)}`
-    : `the period that started on ${formatShortDate(conflictingPeriod.startDate, today)}`;
-
+  const conflictingName = describePeriod(conflictingPeriod, today);
   if (!period.endDate && period.startDate < conflictingPeriod.startDate) {
     return `With no end date, this one could run into ${conflictingName}. Add the day it ended. Nothing was saved.`;
   }
@@ -20,6 +24,7 @@ function describeConflict(period, conflictingPeriod, today) {
 /**
  * Returns an async function that saves a period unless it overlaps one of `periods` or the user
  * declines to confirm its length. It resolves to the saved id, or to `null` if nothing was saved.
+ * If the user merges a new period into an adjacent one, the id is the adjacent period's.
  */
 export function useSubmitPeriod(periods) {
   const today = useCurrentDate();
@@ -39,6 +44,21 @@ export function useSubmitPeriod(periods) {
     }
   }
 
+  async function offerMerge(newPeriod) {
+    const mergedPeriod = suggestMergedPeriod(newPeriod, periods);
+    if (mergedPeriod === null) {
+      return newPeriod;
+    }
+    const adjacentPeriod = periods.find(({ id }) => id === mergedPeriod.id);
+    const shouldMerge = await requestConfirmation({
+      title: 'Part of the same period?',
+      description: `This is very close to ${describePeriod(adjacentPeriod, today)}.`,
+      confirmLabel: 'Yes, join them',
+      cancelLabel: 'No, keep them apart',
+    });
+    return shouldMerge ? mergedPeriod : newPeriod;
+  }
+
   function confirmLength(dayCount) {
     return requestConfirmation({
       title: `That makes it ${dayCount} days long`,
@@ -54,10 +74,11 @@ export function useSubmitPeriod(periods) {
       await reportConflict(period, conflictingPeriod);
       return null;
     }
-    const longDayCount = getLongPeriodDayCount(period);
+    const periodToSave = period.id ? period : await offerMerge(period);
+    const longDayCount = getLongPeriodDayCount(periodToSave);
     if (longDayCount !== null && !(await confirmLength(longDayCount))) {
       return null;
     }
-    return savePeriod(period);
+    return savePeriod(periodToSave);
   };
 }

@@ -1,8 +1,8 @@
 // The thresholds are the referral criteria for adolescents that the linked checker answers give.
 
-import { countDaysBetween, countDaysInRange } from '@/lib/dates';
+import { addDaysToDate, countDaysBetween, listDatesInRange } from '@/lib/dates';
 import { listRecentCycleLengths } from '@/lib/tracker/history';
-import { getPeriodDateRange } from '@/lib/tracker/periods';
+import { findPeriodOnDate, getPeriodDateRange } from '@/lib/tracker/periods';
 
 const LONG_GAP_DAYS = 90;
 const MAX_USUAL_PERIOD_DAYS = 7;
@@ -17,6 +17,15 @@ function countUnusualCycles(periods) {
   ).length;
 }
 
+// Counts covered dates, because continuous bleeding can be stored as several adjoining periods.
+function hasProlongedBleeding(periods, today) {
+  const { endDate } = getPeriodDateRange(periods.at(-1), periods, today);
+  const startDate = addDaysToDate(endDate, -MAX_USUAL_PERIOD_DAYS);
+  return listDatesInRange({ startDate, endDate }).every((date) =>
+    findPeriodOnDate(date, periods, today),
+  );
+}
+
 /** Returns the key in TRACKER_ADVISORIES with the highest priority that applies, or `null`. */
 export function getAdvisoryKey(periods, today) {
   const latestPeriod = periods.at(-1);
@@ -26,7 +35,7 @@ export function getAdvisoryKey(periods, today) {
   if (countDaysBetween(latestPeriod.startDate, today) >= LONG_GAP_DAYS) {
     return 'longGap';
   }
-  if (countDaysInRange(getPeriodDateRange(latestPeriod, periods, today)) > MAX_USUAL_PERIOD_DAYS) {
+  if (hasProlongedBleeding(periods, today)) {
     return latestPeriod.endDate ? 'longPeriod' : 'longOpenPeriod';
   }
   return countUnusualCycles(periods) >= MIN_UNUSUAL_CYCLE_COUNT ? 'unusualCycles' : null;

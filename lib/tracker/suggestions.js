@@ -4,13 +4,14 @@ import { findPeriodOnDate, getPeriodDateRange, getReservedRange } from '@/lib/tr
 const PERIOD_FLOWS = ['light', 'medium', 'heavy'];
 const MAX_EXTENSION_DAYS = 2;
 
+function isWithinExtensionLimit(earlierDate, laterDate) {
+  return countDaysBetween(earlierDate, laterDate) <= MAX_EXTENSION_DAYS;
+}
+
 function canExtendForward(period, date, periods, today) {
   const { endDate } = getPeriodDateRange(period, periods, today);
   // A new period could not start on a date that `period` reserves.
-  return (
-    countDaysBetween(endDate, date) <= MAX_EXTENSION_DAYS ||
-    date <= getReservedRange(period).endDate
-  );
+  return isWithinExtensionLimit(endDate, date) || date <= getReservedRange(period).endDate;
 }
 
 function extendForward(period, date) {
@@ -37,8 +38,25 @@ export function suggestPeriodForDayLog({ date, flow }, periods, today) {
     return extendForward(previousPeriod, date);
   }
   const nextPeriod = periods.find((period) => period.startDate > date);
-  if (nextPeriod && countDaysBetween(date, nextPeriod.startDate) <= MAX_EXTENSION_DAYS) {
+  if (nextPeriod && isWithinExtensionLimit(date, nextPeriod.startDate)) {
     return extendBackward(nextPeriod, date);
   }
   return { startDate: date, endDate: null };
+}
+
+/**
+ * Returns a copy of an adjacent period that also covers a new one, or `null` if none is within
+ * MAX_EXTENSION_DAYS of it. The new period must overlap none of `periods`.
+ */
+export function suggestMergedPeriod({ startDate, endDate }, periods) {
+  const previousPeriod = periods.findLast((period) => period.startDate < startDate);
+  const lastRecordedDate = previousPeriod?.endDate ?? previousPeriod?.lastConfirmedDate;
+  if (lastRecordedDate && isWithinExtensionLimit(lastRecordedDate, startDate)) {
+    return { ...previousPeriod, endDate, lastConfirmedDate: endDate ? null : startDate };
+  }
+  const nextPeriod = periods.find((period) => period.startDate > startDate);
+  if (endDate && nextPeriod && isWithinExtensionLimit(endDate, nextPeriod.startDate)) {
+    return extendBackward(nextPeriod, startDate);
+  }
+  return null;
 }

@@ -17,6 +17,15 @@ describe('getAdvisoryKey', () => {
   });
 
   it.each([
+    ['longPeriod', '2026-03-06'],
+    [null, '2026-03-07'],
+  ])('returns %s for 1 to 5 March and a period from %s to 12 March', (expectedKey, startDate) => {
+    const periods = [buildPeriod('2026-03-01', '2026-03-05'), buildPeriod(startDate, '2026-03-12')];
+
+    expect(getAdvisoryKey(periods, '2026-03-13')).toBe(expectedKey);
+  });
+
+  it.each([
     ['unusualCycles', '20, 28, 46', ['2026-01-01', '2026-01-21', '2026-02-18', '2026-04-05']],
     [null, '21, 28, 45', ['2026-01-01', '2026-01-22', '2026-02-19', '2026-04-05']],
     [

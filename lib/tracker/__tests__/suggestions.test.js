@@ -1,4 +1,4 @@
-import { suggestPeriodForDayLog } from '@/lib/tracker/suggestions';
+import { suggestMergedPeriod, suggestPeriodForDayLog } from '@/lib/tracker/suggestions';
 import { buildPeriod, buildPeriods } from '@/test/builders/tracker';
 
 function suggestPeriod(date, periods, flow = 'light') {
@@ -38,5 +38,43 @@ describe('suggestPeriodForDayLog', () => {
     const suggestion = suggestPeriod('2026-03-05', buildPeriods(['2026-03-01', '2026-03-29']));
 
     expect(suggestion).toMatchObject({ startDate: '2026-03-01', lastConfirmedDate: '2026-03-05' });
+  });
+});
+
+describe('suggestMergedPeriod', () => {
+  const period = buildPeriod('2026-03-10', '2026-03-14');
+
+  it('moves an end date that is 2 days before the new start', () => {
+    const newPeriod = { startDate: '2026-03-16', endDate: '2026-03-18' };
+
+    expect(suggestMergedPeriod(newPeriod, [period])).toEqual({ ...period, endDate: '2026-03-18' });
+  });
+
+  it('moves a start date that is 2 days after the new end', () => {
+    const newPeriod = { startDate: '2026-03-07', endDate: '2026-03-08' };
+
+    expect(suggestMergedPeriod(newPeriod, [period])).toEqual({
+      ...period,
+      startDate: '2026-03-07',
+    });
+  });
+
+  it('confirms a reopened period through the new start', () => {
+    const suggestion = suggestMergedPeriod({ startDate: '2026-03-16', endDate: null }, [period]);
+
+    expect(suggestion).toMatchObject({ endDate: null, lastConfirmedDate: '2026-03-16' });
+  });
+
+  it.each([
+    ['2026-03-05', '2026-03-07'],
+    ['2026-03-17', null],
+  ])('returns null for %s to %s, 3 days from another', (startDate, endDate) => {
+    expect(suggestMergedPeriod({ startDate, endDate }, [period])).toBeNull();
+  });
+
+  it('returns null for a start on day 11 of an unconfirmed period', () => {
+    const newPeriod = { startDate: '2026-03-11', endDate: null };
+
+    expect(suggestMergedPeriod(newPeriod, buildPeriods(['2026-03-01']))).toBeNull();
   });
 });
