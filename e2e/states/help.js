@@ -35,7 +35,6 @@ export const STATES = [
   },
   {
     name: 'help-teacher-card',
-    isVariant: true,
     path: '/help',
     async prepareState(page) {
       await pressButton(page, 'Help at school');
