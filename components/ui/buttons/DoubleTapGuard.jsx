@@ -15,5 +15,9 @@ export function DoubleTapGuard() {
     return () => clearTimeout(timeoutId);
   }, []);
 
-  return isActive && <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" />;
+  return (
+    isActive && (
+      <Pressable aria-hidden tabIndex={-1} className="pointer-events-auto absolute inset-0" />
+    )
+  );
 }
