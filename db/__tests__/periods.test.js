@@ -68,3 +68,12 @@ it('stores no overlapping periods after any sequence of adds, edits and deletes'
 
   await fc.assert(property, { seed: 20260301, numRuns: 60 });
 });
+
+it('rejects an update of a period that is not stored', async () => {
+  const { database } = await openSeededDatabase();
+  const period = { id: 'deleted', startDate: '2026-03-01', endDate: null };
+
+  await expect(database.runTransaction((sql) => savePeriod(sql, period))).rejects.toThrow(
+    'No stored period has id deleted',
+  );
+});

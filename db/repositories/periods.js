@@ -16,10 +16,14 @@ export async function savePeriod(sql, period) {
   }
 
   if (id) {
-    await sql.runStatement(
-      'UPDATE periods SET startDate = ?, endDate = ?, lastConfirmedDate = ? WHERE id = ?',
+    const updatedRow = await sql.getRow(
+      `UPDATE periods SET startDate = ?, endDate = ?, lastConfirmedDate = ? WHERE id = ?
+       RETURNING id`,
       [startDate, endDate, lastConfirmedDate, id],
     );
+    if (updatedRow === null) {
+      throw new RangeError(`No stored period has id ${id}`);
+    }
     return id;
   }
   const insertedRow = await sql.getRow(
