@@ -14,7 +14,7 @@ export function ConfirmationProvider({ children }) {
   }, []);
 
   // A request that a newer one replaces must resolve, or its caller's action stays pending forever.
-  useEffect(() => () => request?.resolve(false), [request]);
+  useEffect(() => () => request?.resolve(null), [request]);
 
   function resolveConfirmation(isConfirmed) {
     setRequest(null);
@@ -28,7 +28,7 @@ export function ConfirmationProvider({ children }) {
         <Dialog
           title={request.title}
           description={request.description}
-          onClose={() => resolveConfirmation(false)}
+          onClose={() => resolveConfirmation(null)}
         >
           <Button
             label={request.confirmLabel}

@@ -21,9 +21,16 @@ function describeConflict(period, conflictingPeriod, today) {
   return `This overlaps ${conflictingName}. Nothing was saved.`;
 }
 
+function describeMerge(mergedPeriod, adjacentPeriod, today) {
+  const mergedDates = mergedPeriod.endDate
+    ? `of ${formatDateRange(mergedPeriod, today)}`
+    : `from ${formatShortDate(mergedPeriod.startDate, today)}, with no last day yet`;
+  return `This is very close to ${describePeriod(adjacentPeriod, today)}. Joining them makes one period ${mergedDates}.`;
+}
+
 /**
  * Returns an async function that saves a period unless it overlaps one of `periods` or the user
- * declines to confirm its length. It resolves to the saved id, or to `null` if nothing was saved.
+ * cancels a dialog about it. It resolves to the saved id, or to `null` if nothing was saved.
  * If the user merges a new period into an adjacent one, the id is the adjacent period's.
  */
 export function useSubmitPeriod(periods) {
@@ -52,10 +59,13 @@ export function useSubmitPeriod(periods) {
     const adjacentPeriod = periods.find(({ id }) => id === mergedPeriod.id);
     const shouldMerge = await requestConfirmation({
       title: 'Part of the same period?',
-      description: `This is very close to ${describePeriod(adjacentPeriod, today)}.`,
+      description: describeMerge(mergedPeriod, adjacentPeriod, today),
       confirmLabel: 'Yes, join them',
       cancelLabel: 'No, keep them apart',
     });
+    if (shouldMerge === null) {
+      return null;
+    }
     return shouldMerge ? mergedPeriod : newPeriod;
   }
 
@@ -75,6 +85,9 @@ export function useSubmitPeriod(periods) {
       return null;
     }
     const periodToSave = period.id ? period : await offerMerge(period);
+    if (periodToSave === null) {
+      return null;
+    }
     const longDayCount = getLongPeriodDayCount(periodToSave);
     if (longDayCount !== null && !(await confirmLength(longDayCount))) {
       return null;

@@ -9,7 +9,7 @@ import {
   submitPeriodForm,
 } from '@/test/actions/tracker';
 import { buildDayLog, buildPeriod, buildPeriods } from '@/test/builders/tracker';
-import { advanceTime } from '@/test/deviceEvents';
+import { advanceTime, pressHardwareBack } from '@/test/deviceEvents';
 import { renderApp, restartApp } from '@/test/renderApp';
 import { setTimeZone, TIME_ZONES } from '@/test/timeZones';
 
@@ -74,6 +74,17 @@ describe('a start on the day after a period ended', () => {
     await pressButton('No, keep them apart');
 
     expect(selectPeriodDates(sqlite)).toHaveLength(2);
+  });
+
+  it('states the dates that a merge would store', () => {
+    expect(screen.getByText(/one period from 1 Mar, with no last day yet/)).toBeOnTheScreen();
+  });
+
+  it('is not stored if the user dismisses the dialog', async () => {
+    await pressHardwareBack();
+
+    expect(screen.queryByText('Part of the same period?')).not.toBeOnTheScreen();
+    expect(selectPeriodDates(sqlite)).toEqual([{ startDate: '2026-03-01', endDate: '2026-03-05' }]);
   });
 
   it('restores the end date on Undo after a merge', async () => {
