@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { DeleteButton } from '@/components/form/DeleteButton';
 import { FormBody } from '@/components/form/FormBody';
@@ -50,7 +50,7 @@ export function FormScreen({
 
   const [submitForm, isSaving] = useAsyncAction(
     form.handleSubmit(async (values) => {
-      // Text that is typed after this point would not be saved.
+      // A later edit would not be saved, so typing stops and the fields ignore touches.
       Keyboard.dismiss();
       if ((await onSubmit(values)) !== false) {
         showToast(successMessage);
@@ -80,12 +80,14 @@ export function FormScreen({
         </Card>
       )}
       <FormProvider {...form}>
-        {body ?? (
-          <FormBody>
-            {children}
-            {deletion && <DeleteButton {...deletion} onDeleted={finishForm} />}
-          </FormBody>
-        )}
+        <View collapsable={false} style={{ flex: 1, pointerEvents: isSaving ? 'none' : 'auto' }}>
+          {body ?? (
+            <FormBody>
+              {children}
+              {deletion && <DeleteButton {...deletion} onDeleted={finishForm} />}
+            </FormBody>
+          )}
+        </View>
       </FormProvider>
     </Screen>
   );

@@ -35,6 +35,18 @@ describe('closing a form while it saves', () => {
   });
 });
 
+describe('editing a form while it saves', () => {
+  it('ignores the edit', async () => {
+    const { sqlite } = await renderTracker();
+    sqlite.delayCommits(COMMIT_DELAY_MS);
+    await submitPeriodForm('2 March', '4 March');
+
+    await pressButton('Clear last day');
+
+    expect(screen.getByRole('button', { name: 'Last day: Wednesday 4 March' })).toBeOnTheScreen();
+  });
+});
+
 describe('closing a form while a dialog is open', () => {
   it('lets the action of the replaced dialog run again', async () => {
     await renderTracker({ periods: [buildPeriod('2026-03-01', '2026-03-05')] });
