@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { CARD_GAP } from '@/constants/theme';
 
 /** A row of buttons that stays below a screen's scrolling body, clear of the bottom inset. */
@@ -13,7 +12,6 @@ export function ScreenFooter({ children }) {
       style={{ paddingBottom: insets.bottom + CARD_GAP }}
     >
       {children}
-      <DoubleTapGuard />
     </View>
   );
 }

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { openPeriodForm } from '@/components/navigation/routeActions';
 import { EndPeriodButton } from '@/components/tracker/EndPeriodButton';
 import { Button } from '@/components/ui/buttons/Button';
-import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { showToast } from '@/components/ui/feedback/toast';
 import { usePeriodUndo } from '@/hooks/tracker/usePeriodUndo';
 import { useSubmitPeriod } from '@/hooks/tracker/useSubmitPeriod';
@@ -15,7 +14,6 @@ import { getOpenPeriod } from '@/lib/tracker/periods';
 export function PeriodActions({ periods, today }) {
   const submitPeriod = useSubmitPeriod(periods);
   const createUndoAction = usePeriodUndo(periods);
-  const openPeriod = getOpenPeriod(periods);
 
   const [startPeriod] = useAsyncAction(async () => {
     const id = await submitPeriod({ startDate: today, endDate: null });
@@ -27,7 +25,7 @@ export function PeriodActions({ periods, today }) {
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      {openPeriod ? (
+      {getOpenPeriod(periods) ? (
         <EndPeriodButton
           periods={periods}
           today={today}
@@ -49,7 +47,6 @@ export function PeriodActions({ periods, today }) {
         onPress={() => openPeriodForm({ startDate: today })}
         className="grow"
       />
-      {openPeriod && <DoubleTapGuard />}
     </View>
   );
 }

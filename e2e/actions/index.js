@@ -1,12 +1,24 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/doubleTap';
+
 const DEFAULT_TIME = '2027-03-18T09:00:00Z';
+
+let previousPressMs = 0;
 
 /** Inactive tabs and routes stay in the DOM, but role queries skip them. */
 export function getControl(page, role, name) {
   return page.getByRole(role, { name, exact: true }).first();
 }
 
+/** Waits first, if necessary, so that the app does not take two presses for a double tap. */
+export async function pressLocator(locator) {
+  const delayMs = Math.max(previousPressMs + DOUBLE_TAP_TIMEOUT_MS - Date.now(), 0);
+  await locator.page().waitForTimeout(delayMs);
+  await locator.click();
+  previousPressMs = Date.now();
+}
+
 export function pressControl(page, role, name) {
-  return getControl(page, role, name).click();
+  return pressLocator(getControl(page, role, name));
 }
 
 export function pressButton(page, name) {

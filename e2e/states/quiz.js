@@ -1,6 +1,6 @@
 import { QUIZ_QUESTION_COUNT } from '@/constants/quiz';
 import SKIN_QUESTIONS from '@/content/quiz/skin.json';
-import { pressButton } from '@/e2e/actions';
+import { pressButton, pressLocator } from '@/e2e/actions';
 
 const GUIDE_QUIZ_PATH = '/quiz/session?guideId=skin';
 
@@ -8,7 +8,7 @@ async function answerQuestion(page, { isCorrect }) {
   const prompt = await page.getByRole('heading', { level: 2 }).textContent();
   const { options, correctIndex } = SKIN_QUESTIONS.find((question) => question.prompt === prompt);
   const option = options.at(isCorrect ? correctIndex : correctIndex - 1);
-  await page.getByText(option, { exact: true }).click();
+  await pressLocator(page.getByText(option, { exact: true }));
 }
 
 async function finishQuiz(page, score) {

@@ -1,9 +1,9 @@
 import { Portal } from '@rn-primitives/portal';
 import { useEffect, useId } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { hideToast } from '@/components/ui/feedback/toast';
+import { Backdrop } from '@/components/ui/overlays/Backdrop';
 import { useIsHiddenByLock } from '@/context/HiddenByLockContext';
 import { registerOverlay } from '@/stores/overlayStore';
 
@@ -27,16 +27,10 @@ export function Overlay({ onBackdropPress, children }) {
   return (
     <Portal name={portalName}>
       <View key={portalName} style={StyleSheet.absoluteFill}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onBackdropPress}
-          className="absolute inset-0 bg-backdrop"
-        />
+        <Backdrop onPress={onBackdropPress} />
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           {children}
         </KeyboardAvoidingView>
-        <DoubleTapGuard />
       </View>
     </Portal>
   );
