@@ -21,7 +21,8 @@ function findChromium() {
 
 module.exports = defineConfig({
   fullyParallel: true,
-  workers: 2,
+  // A test waits between presses, so three workers are needed to keep two cores busy.
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',
