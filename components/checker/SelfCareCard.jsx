@@ -1,8 +1,6 @@
-import CircleSmall from 'lucide-react-native/icons/circle-small';
 import { View } from 'react-native';
 
 import { TitledCard } from '@/components/ui/cards/TitledCard';
-import { Icon } from '@/components/ui/icons/Icon';
 import { DividedList } from '@/components/ui/layout/DividedList';
 import { Text } from '@/components/ui/text/Text';
 
@@ -19,8 +17,10 @@ export function SelfCareCard({ nextStep, tips }) {
     <TitledCard title={TITLES_BY_NEXT_STEP[nextStep]}>
       <DividedList>
         {tips.map((tip) => (
-          <View key={tip} className="flex-row items-center gap-3 px-4 py-3">
-            <Icon icon={CircleSmall} color="muted-foreground" size={14} isFilled />
+          <View key={tip} className="flex-row gap-3 px-4 py-3">
+            <Text aria-hidden weight="bold" color="muted-foreground">
+              •
+            </Text>
             <Text className="flex-1">{tip}</Text>
           </View>
         ))}
